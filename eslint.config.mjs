@@ -104,7 +104,7 @@ export default [
       'react/jsx-no-undef': 'error',
       'react/jsx-uses-vars': 'error',
       'react-hooks/rules-of-hooks': 'error',
-      'react-hooks/exhaustive-deps': 'error',
+      'react-hooks/exhaustive-deps': ['error', { additionalHooks: '^useCatalog$' }],
       'react-native/no-unused-styles': 'error',
     },
   },

@@ -1,0 +1,81 @@
+import {
+  compareGames,
+  comparePromos,
+  compareText,
+  resolveGame,
+  resolvePromotion,
+} from '@firstfans/contract';
+import { indexById } from '../../utils/lists';
+import { collectionPiece, guidePiece, highlightsPiece, ownersPiece, teamPiece } from './pieces';
+
+const perPiece = (derive) => {
+  const results = new WeakMap();
+  return (piece) => {
+    if (!results.has(piece)) results.set(piece, derive(piece));
+    return results.get(piece);
+  };
+};
+
+/**
+ * The catalog as rules and screens see it. Games and promos come resolved (see the contract) and in
+ * date order, and each stays the same object until the catalog changes.
+ */
+export const createIndexedCatalog = ({ directory, pieceNamed, pieceNames }) => {
+  const teams = indexById(directory.teams ?? []);
+  const venues = indexById(directory.venues ?? []);
+  const seenPromos = new Map();
+
+  const promosIn = perPiece(({ games, promotions = [] }) => {
+    const linked = indexById(games ?? promotions.flatMap(({ game }) => game ?? []));
+    const promos = promotions
+      .flatMap((promotion) => resolvePromotion(promotion, { teams, venues, games: linked }) ?? [])
+      .sort(comparePromos);
+    promos.forEach((promo) => seenPromos.set(promo.id, promo));
+    return promos;
+  });
+
+  const gamesIn = perPiece(({ games = [] }) =>
+    games.flatMap((game) => resolveGame(game, { teams, venues }) ?? []).sort(compareGames),
+  );
+
+  const teamsByName = perPiece(() =>
+    [...teams.values()].sort((a, b) => compareText(a.name.toLowerCase(), b.name.toLowerCase())),
+  );
+
+  const promosOf = (teamId) => promosIn(pieceNamed(teamPiece(teamId)));
+
+  const findPromo = (id) => {
+    const owner = pieceNamed(ownersPiece(id)).promotions?.find((entry) => entry.id === id);
+    return owner && promosOf(owner.teamId).find((promo) => promo.id === id);
+  };
+
+  return {
+    teams: () => teamsByName(directory),
+    team: (id) => teams.get(id),
+    /** Without its guide, like the venue of a game or promo. */
+    venue: (id) => venues.get(id),
+    venueWithGuide: (id) =>
+      venues.has(id)
+        ? {
+            parkingLots: [],
+            stands: [],
+            ...venues.get(id),
+            ...pieceNamed(guidePiece(id)).venues?.[0],
+          }
+        : undefined,
+    sponsoredCards: () => directory.sponsoredCards ?? [],
+    gamesOf: (teamId) => gamesIn(pieceNamed(teamPiece(teamId))),
+    promosOf,
+    promo: (id) => seenPromos.get(id) ?? findPromo(id),
+    highlightsOn: (day) => promosIn(pieceNamed(highlightsPiece(day))),
+    collectionOn: (category, day) => promosIn(pieceNamed(collectionPiece(category, day))),
+    /** The days on which a category has promos, in order. */
+    collectionDays: (category) => {
+      const prefix = collectionPiece(category, '');
+      return pieceNames()
+        .filter((name) => name.startsWith(prefix))
+        .map((name) => name.slice(prefix.length))
+        .sort();
+    },
+  };
+};

@@ -1,0 +1,81 @@
+// Pieces on disk. A piece is never overwritten: each write is a new edition under new keys, and
+// only the index, written last, makes an edition current. A stop at any point leaves a whole catalog.
+import { nanoid } from '@reduxjs/toolkit';
+import { chunk } from '../../utils/lists';
+
+const FORMAT_VERSION = 1;
+const INDEX_KEY = 'index';
+const TABLE_PIECE = 'table';
+// Android writes a value of over 2 MB but cannot read it back.
+const PART_BYTES = 500_000;
+// SQLite on older Android takes at most 999 values in a statement.
+const KEYS_PER_CALL = 500;
+
+const escapeUnit = (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
+
+// All ASCII, so that length is size and a cut between parts never splits a character.
+const encode = (value) => JSON.stringify(value).replace(/[\u0080-\uffff]/g, escapeUnit);
+
+const partKeys = (name, [edition, length]) =>
+  Array.from({ length: Math.ceil(length / PART_BYTES) }, (_, part) => `${name}@${edition}.${part}`);
+
+/** A "table" here is a Map from a piece's name to its `[edition, length]`. */
+export const createPieceStorage = (storage) => {
+  /** A Map of the named pieces that the table lists. Rejects if one is lost or damaged. */
+  const read = async (table, names) => {
+    const listed = [...new Set(names)].filter((name) => table.has(name));
+    const keysOf = (name) => partKeys(name, table.get(name));
+    const parts = {};
+    for (const keys of chunk(listed.flatMap(keysOf), KEYS_PER_CALL)) {
+      Object.assign(parts, await storage.getMany(keys));
+    }
+    const decode = (name) => {
+      const text = keysOf(name).reduce((joined, key) => joined + (parts[key] ?? ''), '');
+      if (text.length !== table.get(name)[1]) throw new Error(`Cache piece ${name} is damaged.`);
+      return JSON.parse(text);
+    };
+    return new Map(listed.map((name) => [name, decode(name)]));
+  };
+
+  /** Stores `[name, value]` pairs and resolves to their table. */
+  const write = async (pieces) => {
+    const edition = nanoid(6);
+    const table = new Map();
+    const parts = {};
+    for (const [name, value] of pieces) {
+      const text = encode(value);
+      table.set(name, [edition, text.length]);
+      partKeys(name, table.get(name)).forEach((key, part) => {
+        parts[key] = text.slice(part * PART_BYTES, (part + 1) * PART_BYTES);
+      });
+    }
+    if (table.size > 0) await storage.setMany(parts);
+    return table;
+  };
+
+  /** The current `{ index, table }`, or undefined when there is none in this format. */
+  const open = async () => {
+    const index = JSON.parse(await storage.getItem(INDEX_KEY));
+    if (index?.version !== FORMAT_VERSION) return undefined;
+    const found = await read(new Map([[TABLE_PIECE, index.tableAt]]), [TABLE_PIECE]);
+    return { index, table: new Map(found.get(TABLE_PIECE)) };
+  };
+
+  /** Makes a table current, or with none, only updates the index. Resolves to the new index. */
+  const commit = async (fields, table) => {
+    const index = { ...fields, version: FORMAT_VERSION };
+    if (table) index.tableAt = (await write([[TABLE_PIECE, [...table]]])).get(TABLE_PIECE);
+    await storage.setItem(INDEX_KEY, JSON.stringify(index));
+    return index;
+  };
+
+  /** Frees everything outside the given `{ index, table }`: old editions and unfinished writes. */
+  const sweep = async (kept) => {
+    const pieces = kept ? [...kept.table, [TABLE_PIECE, kept.index.tableAt]] : [];
+    const inUse = new Set([INDEX_KEY, ...pieces.flatMap(([name, at]) => partKeys(name, at))]);
+    const unused = (await storage.getAllKeys()).filter((key) => !inUse.has(key));
+    for (const keys of chunk(unused, KEYS_PER_CALL)) await storage.removeMany(keys);
+  };
+
+  return { open, read, write, commit, sweep };
+};

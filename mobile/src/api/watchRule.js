@@ -1,0 +1,56 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
+/**
+ * Keeps a rule's result current as the catalog and the minute change, as a store that React can
+ * subscribe to. `latest.current` carries the result over from the rule that this one replaces.
+ */
+export const watchRule = ({ cache, ticker, rule, latest }) => {
+  let inputs;
+  let wanted;
+  let unreadableIn;
+
+  const evaluate = () => {
+    wanted = undefined;
+    const edition = cache.shownEdition();
+    if (!cache.getState().isOpen) return { status: 'reading' };
+    if (!edition) return { status: 'absent' };
+    const { value, missing } = edition.attempt((catalog) => rule(catalog, ticker.minute()));
+    if (!missing) return { status: 'ready', value };
+    wanted = { edition, missing };
+    if (unreadableIn === edition) return { status: 'absent' };
+    // Reading a piece takes a frame or two, which is too short for a skeleton.
+    return latest.current?.status === 'ready' ? latest.current : { status: 'reading' };
+  };
+
+  const getResult = () => {
+    if (inputs?.state !== cache.getState() || inputs.minute !== ticker.minute()) {
+      inputs = { state: cache.getState(), minute: ticker.minute() };
+      latest.current = replaceEqualDeep(latest.current, evaluate());
+    }
+    return latest.current;
+  };
+
+  const subscribe = (listener) => {
+    let isWatching = true;
+    const settle = async () => {
+      getResult();
+      listener();
+      if (!wanted) return;
+      const { edition, missing } = wanted;
+      const isLoaded = await cache.loadPieces(edition, missing);
+      if (!isWatching) return;
+      inputs = undefined;
+      unreadableIn = isLoaded ? undefined : edition;
+      if (isLoaded) settle();
+      else listener();
+    };
+    const stops = [cache.subscribe(settle), ticker.subscribe(settle)];
+    settle();
+    return () => {
+      isWatching = false;
+      stops.forEach((stop) => stop());
+    };
+  };
+
+  return { getResult, subscribe };
+};

@@ -1,0 +1,19 @@
+export const SPECIAL_TICKET = 'Special ticket required';
+export const CHECK_WITH_TEAM = 'Teams can change or cancel promos; check with the team.';
+export const FOLLOW_PROMPT = 'Follow a team to see its promos';
+export const NO_PROMOS = 'No promos announced';
+
+export const CATEGORY_LOOKS = {
+  bobblehead: { label: 'Bobblehead', collection: 'Bobbleheads', icon: 'emoticon-happy-outline' },
+  theme: { label: 'Theme night', collection: 'Theme nights', icon: 'party-popper' },
+  jersey_shirt: { label: 'Jersey or shirt', collection: 'Jerseys', icon: 'tshirt-crew' },
+  food_drink: { label: 'Food and drink', collection: 'Food and drink', icon: 'food-hot-dog' },
+  kids_family: {
+    label: 'Kids and family',
+    collection: 'Kids and family',
+    icon: 'human-male-child',
+  },
+};
+
+/** The item, unless it only repeats the title, as it does when the team named none. */
+export const namedItem = (promo) => (promo.item === promo.title ? undefined : promo.item);

@@ -1,0 +1,4 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+export const fanStorage = createAsyncStorage('firstfans-fan');
+export const cacheStorage = createAsyncStorage('firstfans-catalog');

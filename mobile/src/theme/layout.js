@@ -1,0 +1,25 @@
+import { Space } from './theme';
+
+const MEDIUM_FROM = 600;
+const EXPANDED_FROM = 840;
+const SHORT_UNDER = 480;
+
+export const RAIL_WIDTH = 88;
+export const TAB_BAR_HEIGHT = 64;
+export const READABLE_WIDTH = 760;
+export const PANEL_WIDTH = 520;
+
+/** Every layout decision, from the window's current size and safe-area insets. */
+export const layoutFor = ({ width, height }, insets) => {
+  const hasRail = width >= MEDIUM_FROM;
+  const isShort = height < SHORT_UNDER;
+  const sceneWidth = width - insets.left - insets.right - (hasRail ? RAIL_WIDTH : 0);
+  return {
+    hasRail,
+    hasTwoPanes: width >= EXPANDED_FROM,
+    isShort,
+    sceneWidth,
+    listPaneWidth: Math.round(Math.min(Math.max(sceneWidth * 0.4, 360), 480, sceneWidth / 2)),
+    gutter: hasRail && !isShort ? Space.xxl : Space.lg,
+  };
+};

@@ -1,0 +1,10 @@
+export const createSignal = () => {
+  const listeners = new Set();
+  return {
+    emit: (value) => [...listeners].forEach((listener) => listener(value)),
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+};

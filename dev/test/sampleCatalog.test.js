@@ -43,7 +43,8 @@ for (const instant of INSTANTS) {
     const records = byKind((kind) => new Map(catalog[kind].map((record) => [record.id, record])));
     const promos = catalog.promotions.map((promotion) => resolvePromotion(promotion, records));
     const upcoming = promos.filter((promo) => isPromoUpcoming(promo, now)).sort(comparePromos);
-    const shown = (state) => promos.find(({ id }) => id === SHOWCASE[state].promotionId);
+    const promosById = new Map(promos.map((promo) => [promo.id, promo]));
+    const shown = (state) => promosById.get(SHOWCASE[state].promotionId);
     const ofTeam = (state, list) => list.filter(({ teamId }) => teamId === SHOWCASE[state].teamId);
     const daysTo = (promo) => daysBetween(venueDay(now, promo.venue.timezone), promo.date);
 

@@ -16,14 +16,16 @@ export const openLiveCatalog = async ({ store, now, log }) => {
     const next = createEdition(snapshot, now());
     await next.prepare();
     edition = next;
-    log.info({ asOf: toIso(snapshot.asOf) }, 'Loaded the catalog.');
   };
 
   const catchUp = async () => {
     waitingReload = undefined;
     clearTimeout(retryTimer);
     const snapshot = await refreshSnapshot(store, edition.snapshot);
-    if (snapshot !== edition.snapshot) await serve(snapshot);
+    if (snapshot !== edition.snapshot) {
+      await serve(snapshot);
+      log.info({ asOf: toIso(snapshot.asOf) }, 'Serving a new publish.');
+    }
     if (!isStoreReadable) log.info('The database is back.');
     isStoreReadable = true;
   };

@@ -20,10 +20,10 @@ const watchLatest = (pool, onChange) => {
   let lastSeen;
   let timer;
   const poll = async () => {
-    const seen = await readLatest(pool).then(JSON.stringify, () => 'unreadable');
+    const seen = await readLatest(pool).then(JSON.stringify, () => undefined);
     if (isStopped) return;
     timer = setTimeout(poll, POLL_INTERVAL);
-    if (seen !== lastSeen) onChange();
+    if (seen === undefined || seen !== lastSeen) onChange();
     lastSeen = seen;
   };
   poll();

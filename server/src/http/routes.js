@@ -17,6 +17,9 @@ const parseSince = (since) => {
   );
 };
 
+// A repeated parameter arrives as a list.
+const parseSearch = (q) => searchQuerySchema.validateSync(Array.isArray(q) ? undefined : q);
+
 const namesEtag = (ifNoneMatch, etag) => ifNoneMatch?.includes(etag.slice('W/'.length));
 
 export const addRoutes = (server, catalog) => {
@@ -32,7 +35,7 @@ export const addRoutes = (server, catalog) => {
   });
 
   server.get('/search', async ({ query }, reply) => {
-    const results = await catalog.currentEdition().search(searchQuerySchema.validateSync(query.q));
+    const results = await catalog.currentEdition().search(parseSearch(query.q));
     reply.header('cache-control', 'no-store');
     return results;
   });

@@ -1,0 +1,95 @@
+import {
+  aGame,
+  anInfoBlock,
+  aPromotion,
+  aSponsoredCard,
+  aTeam,
+  aVenue,
+} from '../../../test/support/records.js';
+
+/** Of each kind, a record with every optional field and one with none, in id order. */
+export const everyFieldCatalog = () => ({
+  venues: [
+    aVenue({
+      id: 'centre-bell',
+      name: 'Centre Bell',
+      city: 'Montréal',
+      lat: 45.4961,
+      lng: -73.5693,
+      timezone: 'America/Toronto',
+      checked: true,
+      bagPolicy: anInfoBlock(),
+      parking: anInfoBlock({ text: 'Garages open at 4.\nCards only.' }),
+      accessibility: anInfoBlock({ text: 'Lifts at every gate.', readAt: '2026-12-31' }),
+      parkingLots: [
+        { id: 'west', name: 'West', lat: 45.4955, lng: -73.571 },
+        {
+          id: 'east',
+          name: 'East',
+          lat: 45.497,
+          lng: -73.568,
+          note: 'Clearance 6\'2"',
+          partnerUrl: 'https://example.com/park',
+        },
+      ],
+      stands: [
+        { id: 'z', name: 'Poutine', level: '1', section: '112', offerings: ['Poutine', 'Cider'] },
+        { id: 'a', name: 'Kiosk', level: '3', section: '301', offerings: [] },
+      ],
+      aliases: ['Molson Centre', 'Bell Centre'],
+      externalRefs: [{ provider: 'nhl', id: '5028' }],
+    }),
+    aVenue(),
+  ],
+  teams: [
+    aTeam({ abbreviation: undefined, color: undefined }),
+    aTeam({
+      id: 'canadiens',
+      name: 'Montréal Canadiens',
+      city: 'Montréal',
+      sport: 'hockey',
+      league: 'NHL',
+      venueId: 'centre-bell',
+      externalRefs: [
+        { provider: 'nhl', id: '8' },
+        { provider: 'archive', id: 'MTL' },
+      ],
+      abbreviation: 'MTL',
+      color: '#AF1E2D',
+      imageUrl: 'https://example.com/mtl.png',
+      ticketsUrl: 'https://example.com/tickets',
+      gearUrl: 'https://example.com/gear',
+      aliases: ['Habs'],
+    }),
+  ],
+  games: [
+    aGame({ startUtc: undefined }),
+    aGame({
+      id: 'canadiens-jan-14',
+      teamId: 'canadiens',
+      opponent: 'Boston Bruins',
+      venueId: 'centre-bell',
+      gatesOpenUtc: '2027-01-14T23:30:00.000Z',
+      fixtureId: 'mtl-bos-jan-14',
+    }),
+  ],
+  promotions: [
+    aPromotion(),
+    aPromotion({
+      id: 'tuque',
+      teamId: 'canadiens',
+      gameId: 'canadiens-jan-14',
+      startUtc: '2027-01-15T00:00:00.000Z',
+      opponent: 'Boston Bruins',
+      title: 'Soirée tuque 🧢',
+      category: 'theme',
+      item: 'Tuque',
+      eligibility: 'First 5,000 fans',
+      highlighted: true,
+      ticketPackage: false,
+      status: 'changed',
+      updatedAt: '2027-01-02T03:04:05.678Z',
+    }),
+  ],
+  sponsoredCards: [aSponsoredCard()],
+});

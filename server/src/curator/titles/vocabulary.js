@@ -1,0 +1,55 @@
+/** Matches any of the comma-separated words or patterns, whole, singular or plural. */
+const anyOf = (words) =>
+  new RegExp(`(?<![a-z])(${words.trim().split(/,\s+/).join('|')})(?:e?s)?(?![a-z])`, 'i');
+
+export const GIVEAWAY = anyOf('give[ -]?a[ -]?way');
+
+export const BOBBLEHEAD = anyOf('bobble[ -]head, [a-z]*bobble[a-z]*?');
+
+export const TOP = anyOf(`
+  (?<!new )jersey(?! (?:shore|mike|city|boys|diner|devil|girl|patch|cow|retire)), shirt, t-?shirt,
+  tee(?![ -](?:ball|time|off|it)), shirsey, shersey, hoodie, hoody, sweatshirt, crewneck, pullover,
+  tank top, quarter[ -]zip, polo(?= give), sweater(?= (?:give|vest)), jacket(?= give)`);
+
+export const KEEPSAKE = anyOf(`
+  hat, cap, beanie, visor, helmet, scarf, towel, blanket, bag, tote, backpack, fanny pack, poster,
+  magnet, pennant, calendar, mug, tumbler, pint glass, bottle, koozie, sunglasses, figurine, gnome,
+  plush, card set, trading card, baseball card, replica ring, championship ring, pin, keychain,
+  lunch ?box, umbrella, ornament, apron, jacket, team photo, mini bat`);
+
+/** The thing is sold, worn by players or brought by fans, so nobody is handed one. */
+export const NOT_HANDED_OUT = anyOf(`
+  auction, raffle, sale, drive, toss, swap, exchange, retire(?:d|ment), debut, unveil(?:ing)?,
+  reveal, off (?:our|their|the|your) back`);
+
+export const WORN_AT_THE_GAME = anyOf(`
+  on[ -]field, game[ -]worn, special(?:i?ty)? jersey, themed? jersey, alternate, wear(?:ing)?,
+  worn, uniform, red shirt friday`);
+
+export const CHILDREN = anyOf(`
+  kid, kiddo, child(?! abuse), children(?!'?s? (?:hospital|health|pediatric|miracle)), family,
+  families, youth, little league, scout, (?<!old |high )school, homeschool, education(?:al)?,
+  camp(?:er)? day, summer camp, s\\.?t\\.?e\\.?(?:a\\.?)?m, reading (?:day|night|program|club),
+  runs? the bases, princess, niño, toddler, touch[ -]a[ -]truck, sleepover, play ball weekend,
+  egg hunt, trick[ -]or[ -]treat(?:ing)?, face paint(?:ing)?, bounce house, petting zoo, bluey,
+  paw patrol, sesame street, peppa pig, daniel tiger, blippi, cocomelon, spongebob, nickelodeon`);
+
+export const FOOD_OFFER = anyOf(`
+  thirsty, thirstday, happy hour, all[ -]you[ -]can[ -](?:eat|drink), eats? (?:for )?free, buffet,
+  picnic, brunch, tasting, food(?! (?:drive|bank|city|lion|allerg|pantry)), drink, beverage,
+  concession, beer, brew, brewfest, beerfest, wine, winesday, whiske?y, bourbon, margarita, mimosa,
+  seltzer, tequila, cocktail, pint(?! glass), tall ?boy, belly buster, feast, dinner, breakfast,
+  (?:dollar|dime|buck[ -]a|cent|\\$[\\d.]+)[ -](?:hot )?dog`);
+
+/** Clubs also play under the names of dishes, so a dish counts only beside a sign of a deal. */
+export const DISH = anyOf(`
+  hot ?dog, corny? dog, taco, pizza, burger, wing, nacho, brat, w(?:ie|ei|ee)n(?:er|ie), ice cream,
+  soda, popcorn, pretzel, bbq, barbecue, draft, slice, meal, fries, lunch, chicken, snack`);
+
+export const DEAL = anyOf(`
+  \\$[\\d.]+, \\d+¢, dollar, buck, cent, free, half[ -](?:price|off), bogo, 2[ -]for[ -]1, deal,
+  special, discount(?:ed)?, fest(?:ival)?, (?:mon|tues|wednes|thurs|fri|satur|sun)day`);
+
+export const SPECIAL_TICKET = anyOf(`
+  ticket (?:offer|package|pack|bundle|required), (?:special|themed?|special event) ticket,
+  (?<!care |prize )package(?! give), add-on`);

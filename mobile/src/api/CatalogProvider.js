@@ -20,7 +20,7 @@ export const useCatalogCache = () => useContext(CacheContext);
 export const refreshQuery = (cache) => ({ queryKey: ['catalog'], queryFn: cache.refresh });
 
 /** Refreshes on launch, foreground and reconnection, now and then, and when damage is found. */
-const keepFresh = (queryClient, cache) => {
+const keepFresh = (queryClient, cache, clock) => {
   const observer = new QueryObserver(queryClient, {
     ...refreshQuery(cache),
     refetchInterval: REFRESH_WHILE_OPEN_EVERY,
@@ -31,12 +31,16 @@ const keepFresh = (queryClient, cache) => {
     if (isDamaged && !wasDamaged) observer.refetch();
     wasDamaged = isDamaged;
   };
-  const stops = [observer.subscribe(() => {}), cache.subscribe(mendDamage)];
+  const stops = [
+    observer.subscribe(() => {}),
+    cache.subscribe(mendDamage),
+    clock.subscribe(() => observer.refetch({ cancelRefetch: false })),
+  ];
   return () => stops.forEach((stop) => stop());
 };
 
 const CatalogProvider = ({ cache, children }) => {
-  const { network } = useServices();
+  const { network, clock } = useServices();
   const [queryClient] = useState(
     () => new QueryClient({ defaultOptions: { queries: { retry: RETRIES } } }),
   );
@@ -44,8 +48,8 @@ const CatalogProvider = ({ cache, children }) => {
   useEffect(() => {
     onlineManager.setEventListener(network.subscribe);
     focusManager.setEventListener(onAppVisibility);
-    return keepFresh(queryClient, cache);
-  }, [network, queryClient, cache]);
+    return keepFresh(queryClient, cache, clock);
+  }, [network, clock, queryClient, cache]);
 
   return (
     <CacheContext value={cache}>

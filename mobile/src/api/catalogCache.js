@@ -4,7 +4,7 @@ import { oneAtATime } from '../utils/oneAtATime';
 import { createDraft } from './cache/draft';
 import { openEdition } from './cache/edition';
 import { fileReply } from './cache/fileReply';
-import { createPieceStorage } from './cache/pieceStorage';
+import { createPieceStorage, UnreadablePiece } from './cache/pieceStorage';
 
 export const CACHE_SHOWN_FOR = 7 * DAY;
 const FULL_FETCH_EVERY = 7 * DAY;
@@ -82,7 +82,7 @@ export const createCatalogCache = ({ catalogClient, cacheStorage, clock }) => {
     try {
       await store(reply);
     } catch (error) {
-      update({ isDamaged: true });
+      if (error instanceof UnreadablePiece) update({ isDamaged: true });
       throw error;
     } finally {
       if (hasNews(reply)) await tidy();

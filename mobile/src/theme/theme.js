@@ -8,7 +8,8 @@ export const Colors = {
   outline: '#3A3A40',
 
   gold: '#FFC61A',
-  goldTint: '#332B16',
+  goldTint: '#3A3016',
+  selection: '#272317',
   onGold: '#060607',
 
   text: '#FFFFFF',

@@ -17,3 +17,7 @@ export const monogramOf = (team) =>
 /** "vs Minnesota Timberwolves" for a game or promo, "at …" when away; undefined when not known. */
 export const opponentText = (event) =>
   event.opponent && `${(event.game ?? event).isHome === false ? 'at' : 'vs'} ${event.opponent}`;
+
+/** "Chicago Bulls vs Minnesota Timberwolves" */
+export const matchupText = (event) =>
+  [event.team.name, opponentText(event)].filter(Boolean).join(' ');

@@ -5,8 +5,10 @@ import {
   resolveGame,
   resolvePromotion,
 } from '@firstfans/contract';
-import { indexById } from '../../utils/lists';
+import { chunk, indexById } from '../../utils/lists';
 import { collectionPiece, guidePiece, highlightsPiece, ownersPiece, teamPiece } from './pieces';
+
+const DAYS_PER_READ = 3;
 
 const perPiece = (derive) => {
   const results = new WeakMap();
@@ -49,6 +51,22 @@ export const createIndexedCatalog = ({ directory, pieceNamed, pieceNames }) => {
     return owner && promosOf(owner.teamId).find((promo) => promo.id === id);
   };
 
+  /** The first `count` promos of a category that `accepts` passes, reading no further than that. */
+  const collection = (category, { fromDay, accepts, count }) => {
+    const names = pieceNames()
+      .filter((name) => name.startsWith(collectionPiece(category, '')))
+      .filter((name) => name >= collectionPiece(category, fromDay))
+      .sort();
+    let found = [];
+    for (const days of chunk(names, DAYS_PER_READ)) {
+      const pieces = days.map(pieceNamed);
+      found = found.concat(pieces.flatMap(promosIn).filter(accepts));
+      const isStillOnDisk = pieces.some((piece) => !piece.promotions);
+      if (found.length >= count || isStillOnDisk) break;
+    }
+    return found.slice(0, count);
+  };
+
   return {
     teams: () => teamsByName(directory),
     team: (id) => teams.get(id),
@@ -68,14 +86,6 @@ export const createIndexedCatalog = ({ directory, pieceNamed, pieceNames }) => {
     promosOf,
     promo: (id) => seenPromos.get(id) ?? findPromo(id),
     highlightsOn: (day) => promosIn(pieceNamed(highlightsPiece(day))),
-    collectionOn: (category, day) => promosIn(pieceNamed(collectionPiece(category, day))),
-    /** The days on which a category has promos, in order. */
-    collectionDays: (category) => {
-      const prefix = collectionPiece(category, '');
-      return pieceNames()
-        .filter((name) => name.startsWith(prefix))
-        .map((name) => name.slice(prefix.length))
-        .sort();
-    },
+    collection,
   };
 };

@@ -19,10 +19,11 @@ const encode = (value) => JSON.stringify(value).replace(/[\u0080-\uffff]/g, esca
 const partKeys = (name, [edition, length]) =>
   Array.from({ length: Math.ceil(length / PART_BYTES) }, (_, part) => `${name}@${edition}.${part}`);
 
+export class UnreadablePiece extends Error {}
+
 /** A "table" here is a Map from a piece's name to its `[edition, length]`. */
 export const createPieceStorage = (storage) => {
-  /** A Map of the named pieces that the table lists. Rejects if one is lost or damaged. */
-  const read = async (table, names) => {
+  const readAndDecode = async (table, names) => {
     const listed = [...new Set(names)].filter((name) => table.has(name));
     const keysOf = (name) => partKeys(name, table.get(name));
     const parts = {};
@@ -36,6 +37,12 @@ export const createPieceStorage = (storage) => {
     };
     return new Map(listed.map((name) => [name, decode(name)]));
   };
+
+  /** A Map of the named pieces that the table lists. Rejects if one is lost or damaged. */
+  const read = (table, names) =>
+    readAndDecode(table, names).catch((error) => {
+      throw new UnreadablePiece(error.message);
+    });
 
   /** Stores `[name, value]` pairs and resolves to their table. */
   const write = async (pieces) => {

@@ -5,10 +5,18 @@ export const WEEK_DAYS = 7;
 const CANCELLED_LISTED_FOR = 24 * HOUR;
 const CHANGED_BADGE_FOR = 72 * HOUR;
 
+export const isCancellationOld = (promo, now) =>
+  promo.status === 'cancelled' && now >= Date.parse(promo.updatedAt) + CANCELLED_LISTED_FOR;
+
 /** Whether lists still show a promo. Unlike an upcoming one, it may be cancelled or its game off. */
 export const isPromoListed = (promo, now) =>
-  !hasPromoDayPassed(promo, now) &&
-  (promo.status !== 'cancelled' || now < Date.parse(promo.updatedAt) + CANCELLED_LISTED_FOR);
+  !hasPromoDayPassed(promo, now) && !isCancellationOld(promo, now);
+
+export const listedPromos = (catalog, teamIds, now) =>
+  teamIds
+    .flatMap(catalog.promosOf)
+    .filter((promo) => isPromoListed(promo, now))
+    .sort(comparePromos);
 
 export const isWithinWeek = (promo, now) => daysUntil(promo, now) < WEEK_DAYS;
 

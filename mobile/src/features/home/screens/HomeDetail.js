@@ -1,0 +1,17 @@
+import { useSelector } from 'react-redux';
+import { useCatalog } from '../../../api/useCatalog';
+import { nextPromo } from '../../promotions/promoRules';
+import PromotionScreen from '../../promotions/screens/PromotionScreen';
+import { selectFollowedTeamIds } from '../../teams/followsSlice';
+import MyTeamsDetail from '../../teams/screens/MyTeamsDetail';
+
+const HomeDetail = () => {
+  const teamIds = useSelector(selectFollowedTeamIds);
+  const { value: id } = useCatalog(
+    (catalog, now) => nextPromo(catalog, teamIds, now)?.id,
+    [teamIds],
+  );
+  return id ? <PromotionScreen id={id} /> : <MyTeamsDetail />;
+};
+
+export default HomeDetail;

@@ -1,0 +1,92 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import { useLayout } from '../../../components/layout/useLayout';
+import Wrap from '../../../components/layout/Wrap';
+import Tag from '../../../components/Tag';
+import { useTicker } from '../../../services/ClockProvider';
+import { Colors, Radius, Space } from '../../../theme/theme';
+import { TIME_TBA } from '../../../utils/dateText';
+import { countdownTo } from '../countdown';
+import { countdownSentence, phaseText } from '../gameText';
+
+const rest = () => () => {};
+
+const useMinuteWhileShown = () => {
+  const ticker = useTicker();
+  return useSyncExternalStore(useIsFocused() ? ticker.subscribe : rest, ticker.minute);
+};
+
+const countTile = (unit, count, digits) => ({
+  value: String(count).padStart(digits, '0'),
+  caption: count === 1 ? unit : `${unit}s`,
+});
+
+const tilesFor = ({ phase, daysAway, toStart }) => {
+  if (phase === 'underWay')
+    return [{ value: 'Under way', caption: 'Enjoy the game', isWords: true }];
+  if (!toStart)
+    return [countTile('Day', daysAway, 1), { value: TIME_TBA, caption: 'Start', isWords: true }];
+  const { days, hours, minutes } = toStart;
+  return [countTile('Day', days, 1), countTile('Hour', hours, 2), countTile('Minute', minutes, 2)];
+};
+
+const Countdown = ({ game }) => {
+  const { isShort } = useLayout();
+  const countdown = countdownTo(game, useMinuteWhileShown());
+  const { phase } = countdown;
+
+  return (
+    <View
+      accessible
+      role="timer"
+      aria-label={countdownSentence(countdown)}
+      style={styles.countdown}
+    >
+      <View aria-hidden style={styles.tiles}>
+        {tilesFor(countdown).map(({ value, caption, isWords }, index) => (
+          <View key={index} style={[styles.tile, isWords && styles.wide]}>
+            <AppText
+              variant={isShort || isWords ? 'hero' : 'numeral'}
+              maxFontSizeMultiplier={1}
+              style={styles.value}
+            >
+              {value}
+            </AppText>
+            <AppText variant="eyebrow" color="gold" maxFontSizeMultiplier={1.15}>
+              {caption}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      {(phase === 'today' || phase === 'gatesOpen') && (
+        <Wrap>
+          <Tag
+            icon={phase === 'today' ? 'calendar-star' : 'door-open'}
+            color={phase === 'today' ? 'gold' : 'onGold'}
+            text={phaseText(countdown)}
+          />
+        </Wrap>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  countdown: { gap: Space.md },
+  tiles: { flexDirection: 'row', gap: Space.sm },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: Space.sm,
+    paddingBottom: Space.md,
+    borderRadius: Radius.control,
+    backgroundColor: Colors.shade,
+  },
+  wide: { flex: 2, gap: Space.xs },
+  value: { fontVariant: ['tabular-nums'] },
+});
+
+export default Countdown;

@@ -1,30 +1,33 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { SECOND, toIso } from '@firstfans/contract';
 import { explainDatabaseFailure } from '../database/explainFailure.js';
 import { createEdition } from './edition.js';
 import { loadSnapshot, refreshSnapshot } from './snapshot.js';
 
+// The last edition answers while the next is built, but a publish must show within 2 s. After this
+// long the next takes over, and a request for a part that is not ready waits for it.
+const LONGEST_PREPARATION = 1.5 * SECOND;
+
 /** Loads the store's catalog and keeps it current. While the store fails, the last one stays. */
 export const openLiveCatalog = async ({ store, now, log }) => {
-  let edition;
+  let edition = createEdition(await loadSnapshot(store), now());
   let isStoreReadable = true;
   let isClosed = false;
   let retryTimer;
   let lastReload = Promise.resolve();
   let waitingReload;
 
-  const serve = async (snapshot) => {
-    const next = createEdition(snapshot, now());
-    await next.prepare();
-    edition = next;
-  };
-
   const catchUp = async () => {
     waitingReload = undefined;
     clearTimeout(retryTimer);
+    const overdue = delay(LONGEST_PREPARATION, undefined, { ref: false });
     const snapshot = await refreshSnapshot(store, edition.snapshot);
     if (snapshot !== edition.snapshot) {
-      await serve(snapshot);
+      const next = createEdition(snapshot, now());
+      await Promise.race([next.prepare(), overdue]);
+      edition = next;
       log.info({ asOf: toIso(snapshot.asOf) }, 'Serving a new publish.');
+      await next.prepare();
     }
     if (!isStoreReadable) log.info('The database is back.');
     isStoreReadable = true;
@@ -49,7 +52,7 @@ export const openLiveCatalog = async ({ store, now, log }) => {
     return waitingReload;
   };
 
-  await serve(await loadSnapshot(store));
+  await edition.prepare();
   const stopWatching = store.watch(() => void reload());
   // Covers a publish made while the first edition was being built.
   reload();

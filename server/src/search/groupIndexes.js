@@ -1,5 +1,12 @@
 // What each group of results is found by, and its order among equally good matches.
-import { comparePromos, compareText, isPromoUpcoming, resolvePromotion } from '@firstfans/contract';
+import {
+  comparePromos,
+  compareText,
+  DAY,
+  isPromoUpcoming,
+  resolvePromotion,
+  utcDay,
+} from '@firstfans/contract';
 import { forEachInSlices } from '../inSlices.js';
 import { citiesOf } from './cities.js';
 import { buildWordIndex } from './wordIndex.js';
@@ -27,14 +34,19 @@ const addTo = (lists, key, item) => {
 
 // Sorted a day at a time, because one sort of them all could not pause for requests.
 const upcomingPromos = async (records, instant) => {
+  const earliestToday = utcDay(instant - DAY);
   const byDay = new Map();
   await forEachInSlices(records.promotions.values(), (promotion) => {
-    const promo = resolvePromotion(promotion, records);
-    if (promo && isPromoUpcoming(promo, instant)) addTo(byDay, promo.date, promo);
+    if (promotion.date >= earliestToday) addTo(byDay, promotion.date, promotion);
   });
   const promos = [];
   await forEachInSlices([...byDay.keys()].sort(), (day) => {
-    for (const { id, team, venue } of byDay.get(day).sort(comparePromos)) {
+    const ofDay = byDay
+      .get(day)
+      .map((promotion) => resolvePromotion(promotion, records))
+      .filter((promo) => promo && isPromoUpcoming(promo, instant))
+      .sort(comparePromos);
+    for (const { id, team, venue } of ofDay) {
       promos.push({ promotion: records.promotions.get(id), team, venue });
     }
   });

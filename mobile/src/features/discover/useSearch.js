@@ -31,12 +31,10 @@ const readReply = (catalog, reply) => {
     teams: sound('teams'),
     promos: sound('promotions').flatMap((promotion) => toPromo(promotion) ?? []),
     venues: sound('venues'),
-    cities: reply.cities
-      .filter(isCity)
-      .map((city) => ({
-        ...city,
-        teamNames: city.teamIds.flatMap((id) => catalog.team(id)?.name ?? []),
-      })),
+    cities: reply.cities.filter(isCity).map((city) => ({
+      ...city,
+      teamNames: city.teamIds.flatMap((id) => catalog.team(id)?.name ?? []),
+    })),
   };
 };
 

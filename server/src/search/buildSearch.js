@@ -1,6 +1,5 @@
 import { buildGroupIndexes } from './groupIndexes.js';
-import { correctionsOf } from './typos.js';
-import { queryWords } from './words.js';
+import { termsOf } from './terms.js';
 
 const MOST = { teams: 20, promotions: 30, venues: 20, cities: 10 };
 
@@ -12,18 +11,12 @@ const firstTeamsOf = (matches) => {
   return [...teams];
 };
 
-/** Resolves to `search(query)` over a snapshot's records, with the promotions upcoming at `instant`. */
+/** Resolves to `search(query)`, which finds only the promotions that are upcoming at `instant`. */
 export const buildSearch = async (records, instant) => {
   const indexes = await buildGroupIndexes(records, instant);
 
-  // Only a word that finds nothing in any group is taken for a typo, so "mets" never brings Nets.
-  const spellingsOf = (word) =>
-    Object.values(indexes).some((index) => index.hasPrefix(word))
-      ? [{ text: word, mayBePrefix: true }]
-      : correctionsOf(word);
-
   return (query) => {
-    const terms = queryWords(query).map(spellingsOf);
+    const terms = termsOf(query, indexes);
     const find = (group) => (terms.length > 0 ? indexes[group].find(terms) : []);
     const promos = find('promotions');
     return {

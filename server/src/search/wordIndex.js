@@ -54,9 +54,10 @@ export const buildWordIndex = async (items, textsOf) => {
   };
 
   return {
-    hasPrefix: (text) => !byWord.atPrefix(text).keys().next().done,
+    has: ({ text, mayBePrefix }) =>
+      mayBePrefix ? !byWord.atPrefix(text).keys().next().done : byWord.has(text),
 
-    /** Best first, the items that match every term. A term is the spellings one word may have. */
+    /** Best first, the items that match every term (see terms.js). */
     find: (terms) => {
       const [totals, ...others] = terms.map(pointsFor);
       const byTotal = [];

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { aPromotion } from '../../../test/support/records.js';
 import { buildSearch } from '../../src/search/buildSearch.js';
 import { byId } from '../support/deltaClient.js';
 import { idsOf, NOW } from '../support/running.js';
@@ -79,6 +80,18 @@ test('one typo is forgiven, in a whole word or the start of one', () => {
     boblhed: [],
     1987: [],
   });
+});
+
+test('a missing space is forgiven', () => {
+  assertFinds('teams', { seadogs: ['sea-dogs'], trailblazers: ['blazers'] });
+});
+
+test('a plural also finds the singular, unless it names a team', async () => {
+  const titles = ['Bucket Hats', 'Cowboy Hat', 'Bill the Mascot'];
+  const promotions = titles.map((title) => aPromotion({ id: title, title }));
+  const searchTitles = await buildSearch(byId({ ...searchCatalog, promotions }), NOW);
+  assert.deepEqual(idsOf(searchTitles('hats').promotions), ['Bucket Hats', 'Cowboy Hat']);
+  assert.deepEqual(searchTitles('bills').promotions, []);
 });
 
 test('a word that matches something is never taken for a typo', () => {

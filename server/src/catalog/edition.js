@@ -1,6 +1,6 @@
 import { buildSearch } from '../search/buildSearch.js';
 import { deltaStarts } from './deltaStarts.js';
-import { encodeReply } from './encodeReply.js';
+import { toJsonBytes, toSendable } from './encodeReply.js';
 import { deltaReply, fullReply } from './replies.js';
 import { venueCalendar } from './venueCalendar.js';
 
@@ -15,17 +15,19 @@ const once = (build) => {
  */
 export const createEdition = (snapshot, instant) => {
   const calendar = venueCalendar(snapshot.records, instant);
-  const full = once(() => fullReply(snapshot, calendar).then(encodeReply));
+  const fullJson = once(() => fullReply(snapshot, calendar).then(toJsonBytes));
+  const full = once(() => fullJson().then(toSendable));
   const searcher = once(() => buildSearch(snapshot.records, instant));
   const deltas = deltaStarts(snapshot).map((start) => ({
     start,
-    reply: once(() => deltaReply(snapshot, calendar, start).then(encodeReply)),
+    reply: once(() => deltaReply(snapshot, calendar, start).then(toJsonBytes).then(toSendable)),
   }));
 
   return {
     snapshot,
     holdsAt: calendar.holdsAt,
-    prepare: () => Promise.all([full(), searcher()]),
+    // The JSON comes first, so that another thread compresses it while this one indexes.
+    prepare: () => fullJson().then(() => Promise.all([full(), searcher()])),
     replySince: (since) =>
       since === undefined || since > snapshot.asOf
         ? full()

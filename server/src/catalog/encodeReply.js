@@ -8,7 +8,7 @@ const gzip = promisify(zlib.gzip);
 
 // JSON.stringify(reply), a batch of records at a time: in one call, a large catalog would hold up
 // every request.
-const toJsonBytes = async (reply) => {
+export const toJsonBytes = async (reply) => {
   const pieces = [];
   const write = (text) => pieces.push(Buffer.from(text));
   for (const [key, value] of Object.entries(reply)) {
@@ -28,9 +28,8 @@ const toJsonBytes = async (reply) => {
   return Buffer.concat(pieces);
 };
 
-/** A reply as it is sent: `{ plain, gzipped, etag }`. */
-export const encodeReply = async (reply) => {
-  const plain = await toJsonBytes(reply);
+/** A reply's bytes in the forms that are sent: `{ plain, gzipped, etag }`. */
+export const toSendable = async (plain) => {
   // zlib waits for the event loop after each chunk of output, so a busy server wants few chunks.
   const chunkSize = Math.max(zlib.constants.Z_DEFAULT_CHUNK, Math.ceil(plain.length / 16));
   const gzipped = await gzip(plain, { chunkSize });

@@ -20,7 +20,7 @@ export const servePreviewBuild = async () => {
   const server = Fastify({ forceCloseConnections: true });
   await server.register(serveFiles, { root, maxAge: '1h' });
   server.setNotFoundHandler((request, reply) => reply.sendFile('index.html'));
-  const url = await server.listen({ host: '127.0.0.1' });
+  const url = await server.listen({ port: 0, host: '127.0.0.1' });
 
   const close = async () => {
     await server.close();

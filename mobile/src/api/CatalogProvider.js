@@ -12,6 +12,8 @@ import { useServices } from '../services/ServicesContext';
 
 const RETRIES = 3;
 const REFRESH_WHILE_OPEN_EVERY = 15 * MINUTE;
+// Storage that damages every copy would otherwise have the catalog downloaded without end.
+const MEND_AT_MOST_EVERY = 15 * MINUTE;
 
 const CacheContext = createContext();
 
@@ -25,16 +27,17 @@ const keepFresh = (queryClient, cache, clock) => {
     ...refreshQuery(cache),
     refetchInterval: REFRESH_WHILE_OPEN_EVERY,
   });
-  let wasDamaged = false;
+  const refresh = () => observer.refetch({ cancelRefetch: false });
+  let mendedAt = -Infinity;
   const mendDamage = () => {
-    const { isDamaged } = cache.getState();
-    if (isDamaged && !wasDamaged) observer.refetch();
-    wasDamaged = isDamaged;
+    if (!cache.getState().isDamaged || clock.now() - mendedAt < MEND_AT_MOST_EVERY) return;
+    mendedAt = clock.now();
+    refresh();
   };
   const stops = [
     observer.subscribe(() => {}),
     cache.subscribe(mendDamage),
-    clock.subscribe(() => observer.refetch({ cancelRefetch: false })),
+    clock.subscribe(refresh),
   ];
   return () => stops.forEach((stop) => stop());
 };

@@ -5,6 +5,7 @@ import { createDraft } from './cache/draft';
 import { openEdition } from './cache/edition';
 import { fileReply } from './cache/fileReply';
 import { createPieceStorage, UnreadablePiece } from './cache/pieceStorage';
+import { withWritesInMemory } from './cache/writesInMemory';
 
 export const CACHE_SHOWN_FOR = 7 * DAY;
 const FULL_FETCH_EVERY = 7 * DAY;
@@ -16,9 +17,11 @@ const hasNews = (reply) =>
 
 /** The catalog on the device: opens what is stored, answers rules from it, and refreshes it. */
 export const createCatalogCache = ({ catalogClient, cacheStorage, clock }) => {
-  const pieceStorage = createPieceStorage(cacheStorage);
+  const disk = createPieceStorage(cacheStorage);
   const changes = createSignal();
-  let state = { isOpen: false, isDamaged: false, index: undefined, edition: undefined };
+  let state = { isOpen: false, isDamaged: false, edition: undefined, fetchedAt: undefined };
+  // The `{ index, table }` on disk that the next delta builds on. On a full disk, `state` is newer.
+  let stored;
 
   const update = (fields) => {
     state = { ...state, ...fields };
@@ -27,9 +30,10 @@ export const createCatalogCache = ({ catalogClient, cacheStorage, clock }) => {
 
   const openStored = async () => {
     try {
-      const stored = await pieceStorage.open();
-      const edition = stored && (await openEdition(pieceStorage, stored.table));
-      return { index: stored?.index, edition, isOpen: true };
+      const found = await disk.open();
+      const edition = found && (await openEdition(disk, found.table));
+      stored = found;
+      return { isOpen: true, edition, fetchedAt: found?.index.fetchedAt };
     } catch {
       // A cache that cannot be read is the same as none: the refresh fetches everything.
       return { isOpen: true };
@@ -38,61 +42,73 @@ export const createCatalogCache = ({ catalogClient, cacheStorage, clock }) => {
   const opened = openStored().then(update);
 
   const fetchReply = async () => {
-    const { index, isDamaged } = state;
-    const sinceFull = clock.now() - index?.fullAt;
-    if (!isDamaged && sinceFull >= 0 && sinceFull < FULL_FETCH_EVERY) {
-      const reply = await catalogClient.fetchCatalog(index.asOf);
-      if (reply.full || reply.catalogId === index.catalogId) return reply;
+    const sinceFull = clock.now() - stored?.index.fullAt;
+    if (!state.isDamaged && sinceFull >= 0 && sinceFull < FULL_FETCH_EVERY) {
+      const reply = await catalogClient.fetchCatalog(stored.index.asOf);
+      if (reply.full || reply.catalogId === stored.index.catalogId) return reply;
     }
     const reply = await catalogClient.fetchCatalog();
     if (!reply.full) throw new Error('The server sent only part of the catalog.');
     return reply;
   };
 
-  const writeTable = async (reply) => {
-    const draft = createDraft(pieceStorage, reply.full ? new Map() : state.edition.table);
+  const editionWith = async (reply, pieceStorage) => {
+    if (!hasNews(reply) && state.edition.table === stored.table) return state.edition;
+    const draft = createDraft(pieceStorage, reply.full ? new Map() : stored.table);
     // Either clock may be ahead, so only what is past by both is pruned.
     const pruneBy = Math.min(Date.parse(reply.asOf), clock.now());
     await fileReply(draft, reply, oldestKeptDay(pruneBy, LAST_ZONE));
-    return draft.finish();
+    return openEdition(pieceStorage, await draft.finish(), state.edition);
   };
 
-  const store = async (reply) => {
+  const store = async (reply, fetchedAt) => {
     const { catalogId, asOf, full } = reply;
-    const fetchedAt = clock.now();
-    const fullAt = full ? fetchedAt : state.index.fullAt;
-    const table = hasNews(reply) ? await writeTable(reply) : undefined;
-    const edition = table ? await openEdition(pieceStorage, table, state.edition) : state.edition;
-    const fields = { ...state.index, catalogId, asOf, fetchedAt, fullAt };
-    const index = await pieceStorage.commit(fields, table);
-    update({ index, edition, isDamaged: state.isDamaged && !full });
+    try {
+      const edition = await editionWith(reply, disk);
+      const fullAt = full ? fetchedAt : stored.index.fullAt;
+      stored = await disk.commit({ catalogId, asOf, fetchedAt, fullAt }, edition.table, stored);
+      return edition;
+    } catch {
+      // A full disk must not keep a cancellation from the fan, so the news is held in memory.
+      if (full) stored = undefined;
+      return editionWith(reply, createPieceStorage(withWritesInMemory(cacheStorage)));
+    }
   };
 
   // Going by the index on disk, not the one in memory, spares a cache that only failed to open.
   const tidy = () =>
-    pieceStorage
+    disk
       .open()
-      .then(pieceStorage.sweep)
+      .then(disk.sweep)
       .catch(() => {});
+
+  const fetchAndStore = async () => {
+    const reply = await fetchReply();
+    const fetchedAt = clock.now();
+    try {
+      const edition = await store(reply, fetchedAt);
+      update({ edition, fetchedAt, isDamaged: state.isDamaged && !reply.full });
+    } catch (error) {
+      if (!(error instanceof UnreadablePiece)) throw error;
+      update({ isDamaged: true });
+    } finally {
+      if (hasNews(reply)) await tidy();
+    }
+    return state.isDamaged && !reply.full ? fetchAndStore() : reply.asOf;
+  };
 
   const refresh = oneAtATime(async () => {
     await opened;
     if (!state.edition) update(await openStored());
-    const reply = await fetchReply();
-    try {
-      await store(reply);
-    } catch (error) {
-      if (error instanceof UnreadablePiece) update({ isDamaged: true });
-      throw error;
-    } finally {
-      if (hasNews(reply)) await tidy();
-    }
-    return state.index.asOf;
+    return fetchAndStore();
   });
 
-  /** The edition to show now, if there is one and it is recent enough. */
+  /**
+   * The edition to show now, if there is one and it is recent enough. One that seems to come from
+   * the far future was fetched under a wrong clock, and could be of any age.
+   */
   const shownEdition = () =>
-    clock.now() - state.index?.fetchedAt <= CACHE_SHOWN_FOR ? state.edition : undefined;
+    Math.abs(clock.now() - state.fetchedAt) <= CACHE_SHOWN_FOR ? state.edition : undefined;
 
   /** Resolves to false if the pieces cannot be read. The next refresh then fetches in full. */
   const loadPieces = async (edition, names) => {
@@ -120,7 +136,7 @@ export const createCatalogCache = ({ catalogClient, cacheStorage, clock }) => {
   return {
     getState: () => state,
     subscribe: changes.subscribe,
-    fetchedAt: () => state.index?.fetchedAt,
+    fetchedAt: () => state.fetchedAt,
     shownEdition,
     loadPieces,
     read,

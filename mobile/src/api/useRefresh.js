@@ -10,10 +10,15 @@ export const useIsOnline = () => useSyncExternalStore(onlineManager.subscribe, i
 export const useRefreshState = () =>
   useQuery({ ...refreshQuery(useCatalogCache()), enabled: false });
 
-/** Starts a refresh or joins the one under way. Offline it does nothing. */
+/** Starts a refresh or joins the one under way. Resolves when it ends or the device is offline. */
 export const useRefresh = () => {
   const { refetch } = useRefreshState();
   return useCallback(async () => {
-    if (isOnline()) await refetch({ cancelRefetch: false });
+    if (!isOnline()) return;
+    let stopWatching;
+    // Offline a refresh is only paused, which would leave a spinner turning.
+    const wentOffline = new Promise((resolve) => (stopWatching = onlineManager.subscribe(resolve)));
+    await Promise.race([refetch({ cancelRefetch: false }), wentOffline]);
+    stopWatching();
   }, [refetch]);
 };

@@ -9,12 +9,12 @@ export const watchRule = ({ cache, ticker, rule, latest }) => {
   let wanted;
   let unreadableIn;
 
-  const evaluate = () => {
+  const evaluate = (minute) => {
     wanted = undefined;
     const edition = cache.shownEdition();
     if (!cache.getState().isOpen) return { status: 'reading' };
     if (!edition) return { status: 'absent' };
-    const { value, missing } = edition.attempt((catalog) => rule(catalog, ticker.minute()));
+    const { value, missing } = edition.attempt((catalog) => rule(catalog, minute));
     if (!missing) return { status: 'ready', value };
     wanted = { edition, missing };
     if (unreadableIn === edition) return { status: 'absent' };
@@ -23,9 +23,11 @@ export const watchRule = ({ cache, ticker, rule, latest }) => {
   };
 
   const getResult = () => {
-    if (inputs?.state !== cache.getState() || inputs.minute !== ticker.minute()) {
-      inputs = { state: cache.getState(), minute: ticker.minute() };
-      latest.current = replaceEqualDeep(latest.current, evaluate());
+    const state = cache.getState();
+    const minute = ticker.minute();
+    if (inputs?.state !== state || inputs.minute !== minute) {
+      latest.current = replaceEqualDeep(latest.current, evaluate(minute));
+      inputs = { state, minute };
     }
     return latest.current;
   };
@@ -33,7 +35,11 @@ export const watchRule = ({ cache, ticker, rule, latest }) => {
   const subscribe = (listener) => {
     let isWatching = true;
     const settle = async () => {
-      getResult();
+      try {
+        getResult();
+      } catch {
+        // React asks again, and hands what the rule throws to the screen's error boundary.
+      }
       listener();
       if (!wanted) return;
       const { edition, missing } = wanted;

@@ -39,8 +39,14 @@ export const openEdition = async (pieceStorage, table, previous) => {
   /** `{ value }` from a rule, or `{ missing }`, the pieces to load before it can give a true one. */
   const attempt = (rule) => {
     missing = [];
-    const value = rule(catalog);
-    return missing.length > 0 ? { missing } : { value };
+    try {
+      const value = rule(catalog);
+      if (missing.length === 0) return { value };
+    } catch (error) {
+      // A rule may trip over the gap that a piece still on disk leaves.
+      if (missing.length === 0) throw error;
+    }
+    return { missing };
   };
 
   return { table, inMemory, load, attempt };

@@ -14,11 +14,13 @@ const put = (draft, kind, record, game) =>
 const drop = (draft, kind, record) =>
   PLACES[kind](record).forEach(([piece]) => draft.drop(piece, kind, record.id));
 
+const isId = (value) => typeof value === 'string';
+
 /** The ids whose cached copies a delta replaces or removes. */
 const outdatedIds = (reply, kind) =>
   new Set([
     ...soundOnly(kind, reply[kind]).map(({ id }) => id),
-    ...reply.removed[kind].filter((id) => typeof id === 'string'),
+    ...reply.removed[kind].filter(isId),
   ]);
 
 const ownersOf = async (draft, kind, ids) => {
@@ -43,13 +45,20 @@ const fileTeam = (draft, before, after) => {
   }
 };
 
+/** An old game stays for as long as a promotion that is kept takes its details from it. */
+const prune = ({ games, promotions }, oldestDay) => {
+  promotions.forEach(({ id, date }) => date < oldestDay && promotions.delete(id));
+  const linkedIds = new Set([...promotions.values()].map(({ gameId }) => gameId));
+  games.forEach(({ id, date }) => date < oldestDay && !linkedIds.has(id) && games.delete(id));
+};
+
 /**
  * Files a `/catalog` reply into a draft, skipping unsound records. Each team that it touches also
  * sheds what is dated before `oldestDay`.
  */
 export const fileReply = async (draft, reply, oldestDay) => {
   for (const kind of DIRECTORY_KINDS) {
-    reply.removed[kind].forEach((id) => drop(draft, kind, { id }));
+    reply.removed[kind].filter(isId).forEach((id) => drop(draft, kind, { id }));
     soundOnly(kind, reply[kind]).forEach((record) => put(draft, kind, record));
   }
 
@@ -63,7 +72,7 @@ export const fileReply = async (draft, reply, oldestDay) => {
     [...incoming[kind].keys(), ...formerOwners].forEach((teamId) => teamIds.add(teamId));
   }
 
-  for (const batch of chunk([...teamIds], TEAMS_PER_STEP)) {
+  for (const batch of chunk([...teamIds].filter(isId), TEAMS_PER_STEP)) {
     const pieces = await draft.readBase(batch.map(teamPiece));
     for (const teamId of batch) {
       const before = {};
@@ -74,8 +83,9 @@ export const fileReply = async (draft, reply, oldestDay) => {
           .filter(({ id }) => !outdated[kind].has(id))
           .concat(soundOnly(kind, incoming[kind].get(teamId)));
         before[kind] = indexById(cached);
-        after[kind] = indexById(current.filter(({ date }) => date >= oldestDay));
+        after[kind] = indexById(current);
       }
+      prune(after, oldestDay);
       fileTeam(draft, before, after);
     }
     await draft.save(batch.map(teamPiece));

@@ -10,6 +10,8 @@ import { collectionPiece, guidePiece, highlightsPiece, ownersPiece, teamPiece } 
 
 const DAYS_PER_READ = 3;
 
+const compareIds = (a, b) => compareText(a.id, b.id);
+
 const perPiece = (derive) => {
   const results = new WeakMap();
   return (piece) => {
@@ -41,8 +43,13 @@ export const createIndexedCatalog = ({ directory, pieceNamed, pieceNames }) => {
   );
 
   const teamsByName = perPiece(() =>
-    [...teams.values()].sort((a, b) => compareText(a.name.toLowerCase(), b.name.toLowerCase())),
+    [...teams.values()].sort(
+      (a, b) => compareText(a.name.toLowerCase(), b.name.toLowerCase()) || compareIds(a, b),
+    ),
   );
+
+  // By id, as the order in which they arrived differs from phone to phone.
+  const sponsoredCards = [...(directory.sponsoredCards ?? [])].sort(compareIds);
 
   const promosOf = (teamId) => promosIn(pieceNamed(teamPiece(teamId)));
 
@@ -81,7 +88,7 @@ export const createIndexedCatalog = ({ directory, pieceNamed, pieceNames }) => {
             ...pieceNamed(guidePiece(id)).venues?.[0],
           }
         : undefined,
-    sponsoredCards: () => directory.sponsoredCards ?? [],
+    sponsoredCards: () => sponsoredCards,
     gamesOf: (teamId) => gamesIn(pieceNamed(teamPiece(teamId))),
     promosOf,
     promo: (id) => seenPromos.get(id) ?? findPromo(id),

@@ -2,22 +2,16 @@
 // only the index, written last, makes an edition current. A stop at any point leaves a whole catalog.
 import { nanoid } from '@reduxjs/toolkit';
 import { chunk } from '../../utils/lists';
+import { asciiJson, partCount, partsOf } from '../storedParts';
 
 const FORMAT_VERSION = 1;
 const INDEX_KEY = 'index';
 const TABLE_PIECE = 'table';
-// Android writes a value of over 2 MB but cannot read it back.
-const PART_BYTES = 500_000;
 // SQLite on older Android takes at most 999 values in a statement.
 const KEYS_PER_CALL = 500;
 
-const escapeUnit = (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
-
-// All ASCII, so that length is size and a cut between parts never splits a character.
-const encode = (value) => JSON.stringify(value).replace(/[\u0080-\uffff]/g, escapeUnit);
-
 const partKeys = (name, [edition, length]) =>
-  Array.from({ length: Math.ceil(length / PART_BYTES) }, (_, part) => `${name}@${edition}.${part}`);
+  Array.from({ length: partCount(length) }, (_, part) => `${name}@${edition}.${part}`);
 
 export class UnreadablePiece extends Error {}
 
@@ -50,11 +44,10 @@ export const createPieceStorage = (storage) => {
     const table = new Map();
     const parts = {};
     for (const [name, value] of pieces) {
-      const text = encode(value);
+      const text = asciiJson(JSON.stringify(value));
       table.set(name, [edition, text.length]);
-      partKeys(name, table.get(name)).forEach((key, part) => {
-        parts[key] = text.slice(part * PART_BYTES, (part + 1) * PART_BYTES);
-      });
+      const keys = partKeys(name, table.get(name));
+      partsOf(text).forEach((part, at) => (parts[keys[at]] = part));
     }
     if (table.size > 0) await storage.setMany(parts);
     return table;
@@ -68,12 +61,15 @@ export const createPieceStorage = (storage) => {
     return { index, table: new Map(found.get(TABLE_PIECE)) };
   };
 
-  /** Makes a table current, or with none, only updates the index. Resolves to the new index. */
-  const commit = async (fields, table) => {
-    const index = { ...fields, version: FORMAT_VERSION };
-    if (table) index.tableAt = (await write([[TABLE_PIECE, [...table]]])).get(TABLE_PIECE);
+  /** Makes `table` current in place of the `previous` `{ index, table }`, and resolves to the new. */
+  const commit = async (fields, table, previous) => {
+    const tableAt =
+      table === previous?.table
+        ? previous.index.tableAt
+        : (await write([[TABLE_PIECE, [...table]]])).get(TABLE_PIECE);
+    const index = { ...fields, version: FORMAT_VERSION, tableAt };
     await storage.setItem(INDEX_KEY, JSON.stringify(index));
-    return index;
+    return { index, table };
   };
 
   /** Frees everything outside the given `{ index, table }`: old editions and unfinished writes. */

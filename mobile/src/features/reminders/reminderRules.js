@@ -1,0 +1,21 @@
+import { venueInstant } from '@firstfans/contract';
+
+const REMINDER_TIME = '09:00';
+const ASSUMED_START = '19:00';
+
+export const reminderTime = ({ date, venue }) => venueInstant(date, REMINDER_TIME, venue.timezone);
+
+/** After 09:00 a reminder is sent at once, but only until the game starts. */
+export const isTooLate = (promo, now) => {
+  if (now < reminderTime(promo)) return false;
+  const startAt = promo.startAt ?? venueInstant(promo.date, ASSUMED_START, promo.venue.timezone);
+  return now >= startAt || promo.game?.status === 'final';
+};
+
+export const isRequested = ({ requests }, id) =>
+  requests.some(({ promotionId }) => promotionId === id);
+
+export const bellOf = ({ bells }, teamId) => bells.find((bell) => bell.teamId === teamId);
+
+export const ringsFor = (bell, { highlighted }) =>
+  bell !== undefined && !bell.muted && (highlighted || !bell.highlightedOnly);

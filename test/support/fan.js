@@ -49,6 +49,8 @@ export const createFan = (page, previewUrl) => {
 
     /** The app itself still launches, as an installed one would. */
     goOffline: async () => {
+      // Chromium takes a page served this way for a public one, which may not call loopback.
+      await page.context().grantPermissions(['local-network-access']);
       await page.route(`${previewUrl}/**`, async (route) =>
         route.fulfill({ response: await route.fetch() }),
       );

@@ -3,12 +3,12 @@ import { useIsOnline, useRefresh, useRefreshState } from '../api/useRefresh';
 import Button from './Button';
 import EmptyState from './EmptyState';
 import Page from './layout/Page';
-import { usePane } from './layout/Pane';
+import { useOpen } from './layout/Pane';
 import Skeleton from './Skeleton';
 
 /** A link can be newer than the cache, so this refreshes once before it gives up. */
 const NotFound = ({ noun, skeleton }) => {
-  const { open } = usePane();
+  const open = useOpen();
   const refresh = useRefresh();
   const isOnline = useIsOnline();
   const isUnreachable = useRefreshState().failureCount > 0 || !isOnline;

@@ -9,7 +9,7 @@ import UndoRemovals from '../features/teams/components/UndoRemovals';
 import { TAB_BAR_HEIGHT } from '../theme/layout';
 import SavingNotices from './SavingNotices';
 import TabNavigator from './TabNavigator';
-import { useKeyboardShown } from './useKeyboardShown';
+import { useKeyboardShown } from '../components/layout/useKeyboardShown';
 
 const AppToasts = () => {
   const { hasRail, insets } = useLayout();

@@ -4,7 +4,7 @@ import { RAIL_WIDTH } from '../theme/layout';
 import { Colors, Space } from '../theme/theme';
 import TabButton from './TabButton';
 import { TABS } from './tabs';
-import { useKeyboardShown } from './useKeyboardShown';
+import { useKeyboardShown } from '../components/layout/useKeyboardShown';
 
 /** Along the bottom of a compact window; a rail down the side of a wider one. */
 const TabBar = ({ state, navigation }) => {

@@ -1,25 +1,22 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Space } from '../../theme/theme';
 import { KeepInViewContext, useKeepInView } from './useKeepInView';
 import { usePageProps } from './usePageProps';
 
 /** The scrolling body of a screen or sheet. For long lists there is PageList. */
 const Page = ({ children }) => {
-  const { contentContainerStyle, ...pageProps } = usePageProps();
-  const { keepInView, scrollProps } = useKeepInView();
+  const { keepInView, contentRef, scrollProps } = useKeepInView();
   return (
-    <ScrollView
-      {...pageProps}
-      {...scrollProps}
-      contentContainerStyle={[contentContainerStyle, styles.spaced]}
-    >
-      <KeepInViewContext value={keepInView}>{children}</KeepInViewContext>
+    <ScrollView {...usePageProps()} {...scrollProps}>
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        <KeepInViewContext value={keepInView}>{children}</KeepInViewContext>
+      </View>
     </ScrollView>
   );
 };
 
 const styles = StyleSheet.create({
-  spaced: { gap: Space.md },
+  content: { flexGrow: 1, gap: Space.md },
 });
 
 export default Page;

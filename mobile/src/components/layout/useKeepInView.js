@@ -27,9 +27,9 @@ const createKeeper = () => {
         kept = undefined;
       };
     },
+    contentRef: content,
     scrollProps: {
       ref: scroller,
-      innerViewRef: content,
       scrollEventThrottle: 50,
       onScroll: ({ nativeEvent }) => {
         offset = nativeEvent.contentOffset.y;

@@ -11,6 +11,7 @@ import TeamWash from '../../../components/TeamWash';
 import { useClockValue } from '../../../services/ClockProvider';
 import { Space } from '../../../theme/theme';
 import { dayText } from '../../../utils/dateText';
+import { lines } from '../../../utils/text';
 import { SpecialTicketTag, StatusTag } from '../../promotions/components/PromoTags';
 import { CATEGORY_LOOKS, spokenPromo } from '../../promotions/promoText';
 
@@ -36,7 +37,7 @@ const BestCard = ({ promo, width, isSelected }) => {
       </AppText>
       <SpecialTicketTag promo={promo} />
       <AppText variant="caption" color="textSoft" style={styles.date}>
-        {dayText(promo.date)}
+        {lines(promo.team.name, dayText(promo.date))}
       </AppText>
     </Card>
   );

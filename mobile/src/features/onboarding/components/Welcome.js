@@ -7,7 +7,7 @@ import RowText from '../../../components/RowText';
 import Wordmark from '../../../components/Wordmark';
 import { Colors, Radius, Space } from '../../../theme/theme';
 
-export const TAGLINE = 'Know which games have a giveaway, and get there in time.';
+export const TAGLINE = 'Know which games have a giveaway or theme night, and get there in time.';
 
 const PROMISES = [
   {

@@ -5,6 +5,7 @@ import Button from '../../../components/Button';
 import { PaneProvider } from '../../../components/layout/Pane';
 import Screen from '../../../components/layout/Screen';
 import Toolbar from '../../../components/layout/Toolbar';
+import { useKeyboardShown } from '../../../components/layout/useKeyboardShown';
 import { useLayout } from '../../../components/layout/useLayout';
 import TextButton from '../../../components/TextButton';
 import Wordmark from '../../../components/Wordmark';
@@ -20,7 +21,7 @@ const OnboardingScreen = () => {
   const dispatch = useDispatch();
   const count = useSelector(selectFollowedTeamIds).length;
   const finish = () => dispatch(onboardingFinished());
-  const hasIntro = !hasTwoPanes && !isCramped;
+  const hasIntro = !useKeyboardShown() && !hasTwoPanes && !isCramped;
 
   return (
     <View style={[styles.screen, insets]}>

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import { useOpen } from '../../../components/layout/Pane';
@@ -19,42 +20,44 @@ export const TILE_HEIGHT = 196;
 const TeamTile = ({ team, promo, isSelected }) => {
   const open = useOpen();
   const { toggleFollow } = useFollow(team.id);
+  const hold = useLongPressGesture({ onActivate: toggleFollow });
 
   return (
     <>
-      <Card
-        isSelected={isSelected}
-        accessibilityActions={[{ name: 'remove', label: 'Remove from My Teams' }]}
-        style={styles.tile}
-        onPress={() => open('Team', { id: team.id })}
-        onLongPress={toggleFollow}
-        onAccessibilityAction={toggleFollow}
-      >
-        <TeamWash team={team} reach={0.7} />
-        <TeamBadge team={team} size={46} />
-        <View style={styles.identity}>
-          <AppText variant="subheading">{team.name}</AppText>
-          <AppText variant="caption" color="textSoft">
-            {SPORT_LOOKS[team.sport].label}
-          </AppText>
-        </View>
-        {promo ? (
-          <>
-            <Wrap style={styles.date}>
-              <AppText variant="eyebrow" color="gold">
-                {dayText(promo.date)}
-              </AppText>
-              <StatusTag promo={promo} />
-            </Wrap>
-            <AppText numberOfLines={2}>{promo.title}</AppText>
-            <SpecialTicketTag promo={promo} />
-          </>
-        ) : (
-          <AppText variant="caption" color="textSoft">
-            {NO_PROMOS}
-          </AppText>
-        )}
-      </Card>
+      <GestureDetector gesture={hold} touchAction="pan-y">
+        <Card
+          isSelected={isSelected}
+          accessibilityActions={[{ name: 'remove', label: 'Remove from My Teams' }]}
+          style={styles.tile}
+          onPress={() => open('Team', { id: team.id })}
+          onAccessibilityAction={toggleFollow}
+        >
+          <TeamWash team={team} reach={0.7} />
+          <TeamBadge team={team} size={46} />
+          <View style={styles.identity}>
+            <AppText variant="subheading">{team.name}</AppText>
+            <AppText variant="caption" color="textSoft">
+              {SPORT_LOOKS[team.sport].label}
+            </AppText>
+          </View>
+          {promo ? (
+            <>
+              <Wrap style={styles.date}>
+                <AppText variant="eyebrow" color="gold">
+                  {dayText(promo.date)}
+                </AppText>
+                <StatusTag promo={promo} />
+              </Wrap>
+              <AppText numberOfLines={2}>{promo.title}</AppText>
+              <SpecialTicketTag promo={promo} />
+            </>
+          ) : (
+            <AppText variant="caption" color="textSoft">
+              {NO_PROMOS}
+            </AppText>
+          )}
+        </Card>
+      </GestureDetector>
       <View style={styles.star}>
         <FollowStar isBare team={team} />
       </View>

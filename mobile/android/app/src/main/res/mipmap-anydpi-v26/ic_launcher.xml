@@ -1,0 +1,6 @@
+<adaptive-icon xmlns:android="http://schemas.android.com/apk/res/android">
+  <background android:drawable="@color/ground" />
+  <foreground android:drawable="@drawable/ic_launcher_foreground" />
+  <!-- The mark has one colour, so the launcher can tint the same drawing. -->
+  <monochrome android:drawable="@drawable/ic_launcher_foreground" />
+</adaptive-icon>

@@ -1,0 +1,4 @@
+<resources>
+  <color name="ground">#060607</color>
+  <color name="gold">#FFC61A</color>
+</resources>

@@ -9,6 +9,7 @@ import MyTeamsDetail from '../features/teams/screens/MyTeamsDetail';
 import MyTeamsScreen from '../features/teams/screens/MyTeamsScreen';
 import TeamScreen from '../features/teams/screens/TeamScreen';
 import VenueScreen from '../features/venues/screens/VenueScreen';
+import WidgetsScreen from '../features/widgets/screens/WidgetsScreen';
 
 /** A root with a `DefaultDetail` splits in two panes, and shows that until the fan picks a row. */
 export const ROOT_SCREENS = {
@@ -25,4 +26,5 @@ export const DETAIL_SCREENS = {
   Venue: VenueScreen,
   Collection: CollectionScreen,
   City: CityScreen,
+  Widgets: WidgetsScreen,
 };

@@ -1,8 +1,13 @@
+import { createReminderSync } from '../features/reminders/reminderSync';
+import { createWidgetSync } from '../features/widgets/widgetSync';
 import { oneAtATime } from '../utils/oneAtATime';
 import { watchSlices } from './watchSlices';
 
 /** Each step makes one part of the device match its planner, and names the slices it reads. */
-const STEPS = [];
+const STEPS = [
+  { create: createReminderSync, slices: ['follows', 'reminders', 'permission', 'saving'] },
+  { create: createWidgetSync, slices: ['follows'] },
+];
 
 /** Runs the steps now and whenever their inputs change. Returns a function that runs them all. */
 export const keepDeviceInStep = (runtime) => {

@@ -1,0 +1,19 @@
+import { useSelector } from 'react-redux';
+import { useCatalog } from '../../api/useCatalog';
+import { useDeviceZone } from '../../services/ClockProvider';
+import { selectFollowedTeamIds } from '../teams/followsSlice';
+import { planWidgets } from './planWidgets';
+import { NOTICES } from './widgetCards';
+
+/** What the widgets show right now, or undefined while that is being read. */
+export const useWidgetEntry = () => {
+  const teamIds = useSelector(selectFollowedTeamIds);
+  const deviceZone = useDeviceZone();
+  const { status, value } = useCatalog(
+    (catalog, now) =>
+      planWidgets(catalog, { teamIds, now, deviceZone, shownUntil: now }).entries[0],
+    [teamIds, deviceZone],
+  );
+  if (teamIds.length === 0) return { next: NOTICES.noFollows };
+  return status === 'absent' ? { next: NOTICES.outOfDate } : value;
+};

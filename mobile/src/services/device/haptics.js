@@ -1,0 +1,6 @@
+import HapticFeedback from 'react-native-haptic-feedback';
+
+export const haptics = {
+  tick: () => HapticFeedback.trigger('impactLight'),
+  success: () => HapticFeedback.trigger('notificationSuccess'),
+};

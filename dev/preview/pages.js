@@ -1,3 +1,4 @@
+import ToolsPage from '../tools/ToolsPage';
 import HomeScreenPage from '../widgets/HomeScreenPage';
 
 /**
@@ -6,4 +7,5 @@ import HomeScreenPage from '../widgets/HomeScreenPage';
  */
 export const PAGES = {
   widgets: { title: 'Home screen', Page: HomeScreenPage },
+  tools: { title: 'Tools', Page: ToolsPage },
 };

@@ -5,6 +5,7 @@ import GameDayScreen from '../features/gameday/screens/GameDayScreen';
 import HomeDetail from '../features/home/screens/HomeDetail';
 import HomeScreen from '../features/home/screens/HomeScreen';
 import PromotionScreen from '../features/promotions/screens/PromotionScreen';
+import RemindersScreen from '../features/reminders/screens/RemindersScreen';
 import MyTeamsDetail from '../features/teams/screens/MyTeamsDetail';
 import MyTeamsScreen from '../features/teams/screens/MyTeamsScreen';
 import TeamScreen from '../features/teams/screens/TeamScreen';
@@ -26,5 +27,6 @@ export const DETAIL_SCREENS = {
   Venue: VenueScreen,
   Collection: CollectionScreen,
   City: CityScreen,
+  Reminders: RemindersScreen,
   Widgets: WidgetsScreen,
 };

@@ -3,7 +3,7 @@ import { PENDING_LIMIT } from '../../services/reminderScheduler';
 import { groupBy, uniqueBy } from '../../utils/lists';
 import { NOTICE_TEXT, promoNotificationText } from './notificationText';
 import { NOTICE_ID, wasSent } from './reminderLog';
-import { bellOf, isRequested, isTooLate, reminderTime, ringsFor } from './reminderRules';
+import { isChosen, isRequested, isTooLate, reminderTime, ringsFor } from './reminderRules';
 
 const gameOf = (promo) => `${promo.date} ${promo.gameId ?? promo.teamId}`;
 
@@ -72,13 +72,13 @@ const planFromCatalog = (catalog, { choices, log, deviceZone }, now) => {
 
 /** With no catalog the last plan stands, less whatever the fan has silenced. */
 const planFromLog = ({ choices, log, deviceZone }, now) => {
-  const isChosen = ({ promotionId, details }) =>
+  const isWanted = ({ promotionId, details }) =>
     promotionId === NOTICE_ID
       ? choices.requests.length >= PENDING_LIMIT || choices.bells.some(({ muted }) => !muted)
-      : isRequested(choices, promotionId) || ringsFor(bellOf(choices, details.teamId), details);
+      : isChosen(choices, { id: promotionId, ...details });
   const newestFirst = log.filter(({ details }) => details).reverse();
   return uniqueBy(newestFirst, ({ promotionId }) => promotionId)
-    .filter((record) => Date.parse(record.scheduledFor) > now && isChosen(record))
+    .filter((record) => Date.parse(record.scheduledFor) > now && isWanted(record))
     .map(({ createdAt, state, ...reminder }) => ({ ...reminder, deviceZone }));
 };
 

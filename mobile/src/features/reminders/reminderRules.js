@@ -19,3 +19,7 @@ export const bellOf = ({ bells }, teamId) => bells.find((bell) => bell.teamId ==
 
 export const ringsFor = (bell, { highlighted }) =>
   bell !== undefined && !bell.muted && (highlighted || !bell.highlightedOnly);
+
+/** By "Remind me", which ignores mute, or by the team's bell. */
+export const isChosen = (choices, promo) =>
+  isRequested(choices, promo.id) || ringsFor(bellOf(choices, promo.teamId), promo);

@@ -12,6 +12,7 @@ import { daysUntil } from '../../../utils/dateText';
 import { SPORT_LOOKS } from '../../../utils/teamText';
 import { dotted } from '../../../utils/text';
 import { listedPromos } from '../../promotions/promoRules';
+import TeamBell from '../../reminders/components/TeamBell';
 import FollowStar from '../components/FollowStar';
 import { TEAM_SEGMENTS } from '../components/TeamSegments';
 
@@ -36,7 +37,14 @@ const TeamScreen = ({ id }) => {
   return (
     <Screen
       title={isCramped && team ? team.name : 'Team'}
-      actions={team && <FollowStar team={team} />}
+      actions={
+        team && (
+          <>
+            <FollowStar team={team} />
+            <TeamBell team={team} />
+          </>
+        )
+      }
     >
       <CatalogGate result={result} skeleton={SKELETON} lookingFor={{ noun: 'team', id }}>
         {(page) => (

@@ -1,0 +1,58 @@
+import { Colors, Fonts, Radius, Space } from '@firstfans/mobile/src/theme/theme';
+
+export const styles = {
+  page: {
+    flex: 1,
+    overflow: 'auto',
+    color: Colors.textSoft,
+    colorScheme: 'dark',
+    font: `14px ${Fonts.regular}`,
+  },
+  outcome: {
+    position: 'sticky',
+    top: 0,
+    margin: 0,
+    padding: Space.md,
+    background: Colors.ground,
+    color: Colors.gold,
+  },
+  grid: {
+    display: 'grid',
+    gridTemplateColumns: 'repeat(auto-fit, minmax(min(100%, max(360px, 40%)), 1fr))',
+    gap: Space.md,
+    padding: `0 ${Space.md}px ${Space.md}px`,
+  },
+  tool: {
+    display: 'flex',
+    flexDirection: 'column',
+    gap: Space.md,
+    padding: Space.lg,
+    borderRadius: Radius.card,
+    background: Colors.card,
+  },
+  title: { margin: 0, color: Colors.text, font: `16px ${Fonts.semiBold}` },
+  quiet: { color: Colors.textMuted, font: `13px ${Fonts.regular}` },
+  line: { display: 'flex', flexWrap: 'wrap', alignItems: 'end', gap: Space.sm, width: '100%' },
+  field: {
+    display: 'flex',
+    flexDirection: 'column',
+    gap: Space.xs,
+    flex: '1 1 200px',
+    minWidth: 0,
+  },
+  control: { boxSizing: 'border-box', height: 36, padding: `0 ${Space.sm}px`, font: 'inherit' },
+  notification: {
+    display: 'grid',
+    gap: Space.xs,
+    boxSizing: 'border-box',
+    width: '100%',
+    padding: Space.md,
+    border: 0,
+    borderRadius: Radius.control,
+    background: Colors.floating,
+    color: 'inherit',
+    font: 'inherit',
+    textAlign: 'left',
+    whiteSpace: 'pre-line',
+  },
+};

@@ -2,10 +2,11 @@ import { Refusal } from '../Refusal.js';
 import { formatCount } from '../reporting/wording.js';
 
 export const MAX_ROWS = 200_000;
-export const MAX_MEGABYTES = 50;
+const MEGABYTE = 1_000_000;
+const MAX_MEGABYTES = 50;
 
 // A backup has to load however much the catalog has grown. Node's longest string sets this limit.
-export const MAX_BACKUP_MEGABYTES = 500;
+const MAX_BACKUP_MEGABYTES = 500;
 
 export const checkRowCount = (count) => {
   if (count > MAX_ROWS) {
@@ -13,8 +14,10 @@ export const checkRowCount = (count) => {
   }
 };
 
-export const checkSize = (bytes, megabytes) => {
-  if (bytes > megabytes * 1_000_000) {
+export const checkSize = async (bytes, isBackup) => {
+  if (bytes <= MAX_MEGABYTES * MEGABYTE) return;
+  const megabytes = (await isBackup()) ? MAX_BACKUP_MEGABYTES : MAX_MEGABYTES;
+  if (bytes > megabytes * MEGABYTE) {
     throw new Refusal(`is larger than ${megabytes} MB. Split it into smaller files.`);
   }
 };

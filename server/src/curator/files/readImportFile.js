@@ -3,7 +3,7 @@ import { open } from 'node:fs/promises';
 import { Refusal } from '../Refusal.js';
 import { headerReadings } from '../sheets/header.js';
 import { BACKUP_OPENING, isCatalogJson, readCatalogJson } from './catalogJson.js';
-import { checkSize, MAX_BACKUP_MEGABYTES, MAX_MEGABYTES } from './limits.js';
+import { checkSize } from './limits.js';
 import { isMlbSchedule, readMlbListings } from './mlbSchedule.js';
 import { readCsvTable, readWorkbookTables } from './tables.js';
 
@@ -13,13 +13,16 @@ const FILE_FAILURES = {
   EACCES: 'you do not have permission to read it.',
 };
 
+const isBackup = async (handle) => {
+  const { buffer } = await handle.read(Buffer.alloc(BACKUP_OPENING.length), { position: 0 });
+  return buffer.toString() === BACKUP_OPENING;
+};
+
 const readBytes = async (path) => {
   let handle;
   try {
     handle = await open(path);
-    const { buffer } = await handle.read(Buffer.alloc(BACKUP_OPENING.length), { position: 0 });
-    const isBackup = buffer.toString() === BACKUP_OPENING;
-    checkSize((await handle.stat()).size, isBackup ? MAX_BACKUP_MEGABYTES : MAX_MEGABYTES);
+    await checkSize((await handle.stat()).size, () => isBackup(handle));
     return await handle.readFile();
   } catch (error) {
     if (!error.syscall) throw error;
@@ -81,6 +84,6 @@ export const readImportFile = async ({ path, name }, findings) => {
     return { sheets: [{ origin, table: readCsvTable(text) }] };
   } catch (error) {
     findings.record(origin, error);
-    return {};
+    return { isRefused: true };
   }
 };

@@ -40,12 +40,20 @@ export const createDraft = (stored) => {
 
   const put = (kind, record) => {
     check(kind, record);
-    const published = kind in stored.identities && stored[kind].get(record.id);
-    if (published && writeForm(published) !== writeForm(record)) {
-      remember(kind, record.id, TAGS.formerForm, writeForm(published));
-    }
     records[kind].set(record.id, record);
     touched[kind].add(record.id);
+  };
+
+  const rememberPublishedForm = (kind, id) => {
+    const [published, record] = [stored[kind].get(id), records[kind].get(id)];
+    if (published && published !== record && writeForm(published) !== writeForm(record)) {
+      remember(kind, id, TAGS.formerForm, writeForm(published));
+    }
+  };
+
+  const formerForms = (kind, id) => {
+    rememberPublishedForm(kind, id);
+    return recall(kind, id, TAGS.formerForm).map(readForm);
   };
 
   const upsertsOf = (kind) =>
@@ -57,6 +65,13 @@ export const createDraft = (stored) => {
           !isDeepStrictEqual(record, stored[kind].get(record.id)),
       );
 
+  const toWrite = () => {
+    for (const kind of Object.keys(stored.identities)) {
+      for (const id of touched[kind]) rememberPublishedForm(kind, id);
+    }
+    return { upserts: byKind(upsertsOf), identities };
+  };
+
   return {
     ...records,
     stored,
@@ -66,7 +81,7 @@ export const createDraft = (stored) => {
     addIdentity,
     remember,
     recall,
-    formerForms: (kind, id) => recall(kind, id, TAGS.formerForm).map(readForm),
-    toWrite: () => ({ upserts: byKind(upsertsOf), identities }),
+    formerForms,
+    toWrite,
   };
 };

@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
 import { foldText } from '@firstfans/contract';
+import { Refusal } from '../Refusal.js';
+import { quote } from '../reporting/wording.js';
 
 const digestOf = (text) =>
   createHash('sha256').update(text).digest().readUInt32BE().toString(36).padStart(6, '0').slice(-6);
@@ -19,6 +21,13 @@ export const unusedId = (wanted, taken) => {
   for (let count = 2; taken.has(id); count += 1) id = `${wanted}-${count}`;
   return id;
 };
+
+/** A row that lacks what a new record needs may be a correction with a mistyped id. */
+export const refuseMissing = (label, noun, id) =>
+  new Refusal(
+    id ? `no ${noun} has the id ${quote(id)}, and ${label} is missing.` : `${label} is missing.`,
+    `${label} is missing`,
+  );
 
 /** `[rows with an id, rows without]`. The first are applied first, whatever the files' order. */
 export const splitById = (rows) => [

@@ -19,28 +19,46 @@ import { settleStatuses } from './promotions/statuses.js';
 
 const PROBLEMS_SHOWN = 100;
 
+const refuseIfProblems = (findings) => {
+  const problems = findings.problems.lines();
+  if (problems.length === 0) return;
+  const summary = `Nothing was imported: ${countOf(problems.length, 'problem')} to fix.`;
+  throw new Refusal([...abridge(problems, PROBLEMS_SHOWN), summary].join('\n'));
+};
+
 /** Gives all the files' `rows` and whole `records` of a kind. */
 const gatherInput = (contents, stored, findings) => {
   const fixtureIds = new Set([...stored.games.values()].map(fixtureIdOf));
   const isStored = (kind, id) => stored[kind]?.has(id) || (kind === 'games' && fixtureIds.has(id));
   const all = (things, key) => things.flatMap((thing) => thing[key] ?? []);
-  const batches = [
-    ...all(contents, 'batches'),
-    ...mlbBatches(all(contents, 'listings'), findings),
-    ...findings.tryEach(all(contents, 'sheets'), (sheet) => readSheet(sheet, isStored, findings)),
-  ];
+  const tables = all(contents, 'sheets');
+  const sheets = findings.tryEach(tables, (table) => readSheet(table, isStored, findings));
+  // A file that cannot be read may be the one that holds the others' teams.
+  if (sheets.length < tables.length || contents.some(({ isRefused }) => isRefused)) {
+    refuseIfProblems(findings);
+  }
+  const feeds = mlbBatches(all(contents, 'listings'), findings);
+  const batches = [...all(contents, 'batches'), ...feeds, ...sheets];
   return (kind) => {
     const ofKind = batches.filter((batch) => batch.kind === kind);
-    return { rows: all(ofKind, 'rows'), records: all(ofKind, 'records') };
+    return {
+      rows: all(ofKind, 'rows'),
+      records: all(ofKind, 'records'),
+      isGiven: ofKind.length > 0,
+    };
   };
 };
 
+// One refused venue or team would show up again as unknown in every row that names it.
 const planDirectory = (inputOf, context) => {
-  planVenues(inputOf('venues'), context);
+  for (const [kind, plan] of Object.entries({ venues: planVenues, teams: planTeams })) {
+    const input = inputOf(kind);
+    plan(input, context);
+    if (input.isGiven) refuseIfProblems(context.findings);
+  }
   planGuides(inputOf('guides'), context);
   planVenueList('lots', inputOf('lots'), context);
   planVenueList('stands', inputOf('stands'), context);
-  planTeams(inputOf('teams'), context);
   planSponsoredCards(inputOf('sponsoredCards'), context);
 };
 
@@ -60,14 +78,6 @@ const planPromotions = ({ records, rows }, gamesContext) => {
   return applied;
 };
 
-const refuseAll = (problems) =>
-  new Refusal(
-    [
-      ...abridge(problems, PROBLEMS_SHOWN),
-      `Nothing was imported: ${countOf(problems.length, 'problem')} to fix.`,
-    ].join('\n'),
-  );
-
 /**
  * Works out what the files' `contents` would change in the `stored` catalog, as `publish` takes it.
  * Each kind is planned after those it refers to, so the order of the files does not matter.
@@ -86,8 +96,7 @@ export const planImport = ({ contents, source, findings }, stored, stamp) => {
   const gameRows = planGames(inputOf('games'), context);
   const promotionRows = planPromotions(inputOf('promotions'), context);
 
-  const problems = findings.problems.lines();
-  if (problems.length > 0) throw refuseAll(problems);
+  refuseIfProblems(findings);
   const leftOut = {
     games: gamesLeftOut(gameRows, draft, stamp),
     promotions: promotionsLeftOut(promotionRows, draft, stamp),

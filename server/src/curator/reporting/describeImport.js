@@ -1,23 +1,29 @@
 import { isDeepStrictEqual } from 'node:util';
 import { KINDS } from '@firstfans/contract';
 import { groupFixtures } from '../planning/games/fixtures.js';
+import { zoneOf } from '../planning/references.js';
+import { clockOf } from '../planning/when.js';
 import { describeRecord } from './describeRecord.js';
 import { abridge, formatCount, NOUNS, quote } from './wording.js';
 
 const LINES_SHOWN = 20;
 
-const show = (value) => {
+const TIME_LABELS = { startUtc: 'time', gatesOpenUtc: 'gates' };
+
+const show = (field, record, records) => {
+  const value = record[field];
   if (value === undefined) return 'none';
+  if (TIME_LABELS[field]) return clockOf(value, zoneOf(record, records));
   return typeof value === 'string' ? quote(value) : String(value);
 };
 
-const describeDifferences = (before, after) =>
+const describeDifferences = (before, after, draft) =>
   Object.keys({ ...before, ...after })
     .filter((field) => field !== 'updatedAt' && !isDeepStrictEqual(before[field], after[field]))
     .map((field) =>
       typeof (before[field] ?? after[field]) === 'object'
         ? field
-        : `${field} ${show(before[field])} → ${show(after[field])}`,
+        : `${TIME_LABELS[field] ?? field} ${show(field, before, draft.stored)} → ${show(field, after, draft)}`,
     )
     .join(', ');
 
@@ -45,7 +51,7 @@ const describeKind = (kind, { upserts, draft }, limit) => {
   );
   const describe = (record) => {
     const name = describeRecord(kind, record, draft);
-    if (before(record)) return `~ ${name}: ${describeDifferences(before(record), record)}`;
+    if (before(record)) return `~ ${name}: ${describeDifferences(before(record), record, draft)}`;
     return kind === 'promotions' ? `+ ${name}: ${describeDetails(record)}` : `+ ${name}`;
   };
   const counts = [

@@ -7,7 +7,7 @@ import { SHEET_KINDS } from './sheetKinds.js';
 
 export const HEADER_SEARCH_ROWS = 30;
 
-const ZONE_SUFFIX = new RegExp(` (?:(${ZONE_NAME.source})|local)$`);
+const ZONE_SUFFIX = new RegExp(` (?:(${ZONE_NAME.source})|local|mm dd y+|yyyy mm dd)$`);
 
 /** "Start (ET)" is the column "start", whose times are in the zone "et". */
 const readHeading = (text) => {

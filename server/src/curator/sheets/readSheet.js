@@ -11,6 +11,7 @@ const tidy = (cell) =>
   unescapeFormula(
     cell
       .replace(/[\u200B\uFEFF]/g, '')
+      .replace(/[\u00A0\u202F]/g, ' ')
       .replace(/\r\n?/g, '\n')
       .normalize()
       .trim(),
@@ -20,6 +21,7 @@ const cellReader = ({ read, label, zone }) =>
   memoize((text) => {
     try {
       if (SPREADSHEET_ERROR.test(text)) throw new Refusal("is a spreadsheet's error value.");
+      if (/[^\P{Cc}\n\t]/u.test(text)) throw new Refusal('has a control character. Retype it.');
       if (text.length <= LIMITS.noteLength) return read(text, zone);
       throw new Refusal(`is longer than ${formatCount(LIMITS.noteLength)} characters.`);
     } catch (error) {

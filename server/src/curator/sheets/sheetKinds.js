@@ -8,6 +8,7 @@ import {
 import { readDate, readDayAlone, readTime } from '../values/times.js';
 import {
   choiceOf,
+  readCode,
   readColor,
   readDegrees,
   readDetail,
@@ -79,7 +80,7 @@ export const SHEET_KINDS = {
       ['team', 'time', 'title'],
     ],
     columns: {
-      id: column('id, promotion id, promo id'),
+      id: column('id, promotion id, promo id', readCode),
       team: column('team, team id, team name, club, home team, home'),
       league,
       ...when,
@@ -102,10 +103,10 @@ export const SHEET_KINDS = {
       ['home', 'away', 'time'],
     ],
     columns: {
-      id: column('id, game id, fixture id'),
+      id: column('id, game id, fixture id', readCode),
       home: column('home, home team, home team name, home team id, host'),
       away: column(
-        'away, away team, away team name, away team id, visitor, visiting team, road team, opponent',
+        'away, away team, away team name, away team id, visitor, visiting team, road team',
       ),
       league,
       ...when,
@@ -130,18 +131,18 @@ export const SHEET_KINDS = {
   stands: {
     signs: [['venue', 'name', 'section']],
     columns: {
-      id: column('id, stand id'),
+      id: column('id, stand id', readCode),
       venue,
       name: column('stand, stand name, name, concession'),
-      level: column('level, floor, concourse'),
-      section: column('section, sections, sec'),
+      level: column('level, floor, concourse', readCode),
+      section: column('section, sections, sec', readCode),
       offerings: clearable('offerings, menu, serves, items, food', readList),
     },
   },
   sponsoredCards: {
     signs: [['title', 'placement']],
     columns: {
-      id: column('id, card id'),
+      id: column('id, card id', readCode),
       title: column('title, headline, name'),
       imageUrl: column('image, image url, picture'),
       targetUrl: column('link, target, target url, url'),
@@ -155,7 +156,7 @@ export const SHEET_KINDS = {
       ['name', 'gearUrl'],
     ],
     columns: {
-      id: column('id, team id'),
+      id: column('id, team id', readCode),
       name: column('name, team, team name, club'),
       city,
       sport: column('sport', choiceOf(SPORTS, { hockey: 'ice hockey' })),
@@ -176,7 +177,7 @@ export const SHEET_KINDS = {
       ['name', 'timezone'],
     ],
     columns: {
-      id: column('id, venue id'),
+      id: column('id, venue id', readCode),
       name: column(`name, venue, ${VENUE_NAMES}`),
       city,
       ...position,
@@ -188,7 +189,7 @@ export const SHEET_KINDS = {
   lots: {
     signs: [['venue', 'name', 'lat', 'lng']],
     columns: {
-      id: column('id, lot id'),
+      id: column('id, lot id', readCode),
       venue,
       name: column('lot, lot name, parking lot, name'),
       ...position,

@@ -16,10 +16,13 @@ import {
 const THINGS = [BOBBLEHEAD, TOP, KEEPSAKE];
 const SPONSOR =
   /\b((presented|sponsored|powered|provided|brought to you|pres\.) by|courtesy of|benefitt?ing)\b.*?(?= [-–—] | with | featuring |[:(!]|$)/gi;
+// "Giveaway Saturday: Dog Leash" says the same as "Dog Leash Giveaway".
+const GIVEAWAY_LABEL =
+  /^(?:\w+ )?giveaway(?: \w+day)?(?::| [-–—]) ([^:(/|]+?)(?= [-–—(/|]| \w+ by |$)/i;
 const SECTION_BREAK = / [/|] |;/;
 const PHRASE_BREAK = / [-–—+] |[:!] |\bw\/ ?| (?:with|featuring|feat\.|ft\.) (?:an? )?/i;
 const AFTER_AN_EVENT =
-  /(?<=\b(?:night|day|weekend|giveaway|auction|raffle|drive|fireworks))(?:,| &| and| ?\/) ?(?:an? )?/i;
+  /(?<=\b(?:night|day|weekend|giveaway|auction|raffle|drive|fireworks|jersey(?=\/)))(?:,| &| and| ?\/) ?(?:an? )?/i;
 const ITEM_ENDING = new RegExp(`(${GIVEAWAY.source}|${SPECIAL_TICKET.source}).*`, 'i');
 const OCCASION = /(^|\s+)(night|weekend|(mon|tues|wednes|thurs|fri|satur|sun)?day|#\d+)$/i;
 const NO_ITEM = /^(|exit|gate|mystery|special|premium|fan|free|(pre|post)-?game)$/i;
@@ -27,12 +30,18 @@ const NO_ITEM = /^(|exit|gate|mystery|special|premium|fan|free|(pre|post)-?game)
 /** The separate attractions that a title lists, without their sponsors. */
 const phrasesOf = (title) =>
   title
+    .replace(GIVEAWAY_LABEL, '$1 Giveaway')
     .split(SECTION_BREAK)
     .flatMap((section) => section.replace(SPONSOR, '').split(PHRASE_BREAK))
     .flatMap((phrase) => phrase.split(AFTER_AN_EVENT));
 
-const isHandedOut = (phrase) =>
-  !NOT_HANDED_OUT.test(phrase) && (GIVEAWAY.test(phrase) || !WORN_AT_THE_GAME.test(phrase));
+// Fans wear their own to a "Fancy Hats Night".
+const isWorn = (phrase) =>
+  WORN_AT_THE_GAME.test(phrase) ||
+  (OCCASION.test(phrase.replace(/\W+$/, '')) && !BOBBLEHEAD.test(phrase) && !TOP.test(phrase));
+
+const isHandedOut = (phrase, eligibility) =>
+  !NOT_HANDED_OUT.test(phrase) && (GIVEAWAY.test(phrase) || eligibility || !isWorn(phrase));
 
 const isFoodOffer = (phrase) =>
   !GIVEAWAY.test(phrase) && (FOOD_OFFER.test(phrase) || (DISH.test(phrase) && DEAL.test(phrase)));
@@ -50,7 +59,8 @@ const itemIn = (phrase) => {
     .replace(ITEM_ENDING, '')
     .replace(/\(\W*(\w?[\d,]+\b[^)]*)?(\)|$)/g, '')
     .replace(/^.*\b(receives?|gets?) an? |\b(to|for)( the)?\W*$/gi, '')
-    .replace(/^[\s,–—-]+|[\s,.!:–—-]+$/g, '');
+    .replace(/^[\s,–—-]+|[\s,.!:–—-]+$/g, '')
+    .replace(/^the [^,]+, /, '');
   const namesThing = THINGS.some((thing) => thing.test(words));
   if (!namesThing && (OCCASION.test(words) || NO_ITEM.test(words))) return undefined;
   return words.replace(OCCASION, '');
@@ -61,7 +71,9 @@ export const readTitle = (title) => {
   const plain = title.replace(/\s+/g, ' ');
   const eligibility = findEligibility(plain);
   const phrases = phrasesOf(eligibility ? plain.replace(eligibility, '') : plain);
-  const offered = phrases.filter(isHandedOut);
+  const offered = phrases.filter((phrase) =>
+    isHandedOut(phrase, phrases.length === 1 && eligibility),
+  );
   const gift = [...THINGS, GIVEAWAY]
     .flatMap((sign) => offered.filter((phrase) => sign.test(phrase)))
     .find(itemIn);

@@ -8,8 +8,8 @@ export const BOBBLEHEAD = anyOf('bobble[ -]head, [a-z]*bobble[a-z]*?');
 
 export const TOP = anyOf(`
   (?<!new )jersey(?! (?:shore|mike|city|boys|diner|devil|girl|patch|cow|retire)), shirt, t-?shirt,
-  tee(?![ -](?:ball|time|off|it)), shirsey, shersey, hoodie, hoody, sweatshirt, crewneck, pullover,
-  tank top, quarter[ -]zip, polo(?= give), sweater(?= (?:give|vest)), jacket(?= give)`);
+  (?<!par-)tee(?![ -](?:ball|time|off|it)), shirsey, shersey, hoodie, hoody, sweatshirt, crewneck,
+  pullover, tank top, quarter[ -]zip, polo(?= give), sweater(?= (?:give|vest)), jacket(?= give)`);
 
 export const KEEPSAKE = anyOf(`
   hat, cap, beanie, visor, helmet, scarf, towel, blanket, bag, tote, backpack, fanny pack, poster,
@@ -27,24 +27,28 @@ export const WORN_AT_THE_GAME = anyOf(`
   worn, uniform, red shirt friday`);
 
 export const CHILDREN = anyOf(`
-  kid, kiddo, child(?! abuse), children(?!'?s? (?:hospital|health|pediatric|miracle)), family,
-  families, youth, little league, scout, (?<!old |high )school, homeschool, education(?:al)?,
-  camp(?:er)? day, summer camp, s\\.?t\\.?e\\.?(?:a\\.?)?m, reading (?:day|night|program|club),
-  runs? the bases, princess, niño, toddler, touch[ -]a[ -]truck, sleepover, play ball weekend,
-  egg hunt, trick[ -]or[ -]treat(?:ing)?, face paint(?:ing)?, bounce house, petting zoo, bluey,
-  paw patrol, sesame street, peppa pig, daniel tiger, blippi, cocomelon, spongebob, nickelodeon`);
+  kid, kiddo, child(?! abuse), children(?!['’]?s? (?:hospital|health|pediatric|miracle)), niño,
+  (?<!gold star )famil(?:y|ies)(?! (?:vineyard|dent|medic|health|insur|credit|dollar)), toddler,
+  (?<!old |high |charter |public |county )school(?! (?:suppl|of|employee)), homeschool, youth,
+  education(?:al)?, little league, scout, camp(?:er)? day, summer camp, sleepover, princess,
+  s\\.?t\\.?e\\.?(?:a\\.?)?m, reading (?:day|night|program|club), play ball weekend,
+  (?<!pups |dogs |adults |seniors )runs? the bases, touch[ -]a[ -]truck, egg hunt, petting zoo,
+  trick[ -]or[ -]treat(?:ing)?, face paint(?:ing)?, bounce house, bluey, paw patrol, blippi,
+  sesame street, peppa pig, daniel tiger, cocomelon, spongebob, nickelodeon`);
 
 export const FOOD_OFFER = anyOf(`
   thirsty, thirstday, happy hour, all[ -]you[ -]can[ -](?:eat|drink), eats? (?:for )?free, buffet,
-  picnic, brunch, tasting, food(?! (?:drive|bank|city|lion|allerg|pantry)), drink, beverage,
-  concession, beer, brew, brewfest, beerfest, wine, winesday, whiske?y, bourbon, margarita, mimosa,
+  picnic, brunch, tasting, food(?! (?:drive|bank|city|lion|allerg|pantry|fight)), beverage,
+  (?:drink|beer)(?! (?:sleeve|stein|mug|run)), (?:dollar|value) menu,
+  concession, brew, brewfest, beerfest, wine, winesday, whiske?y, bourbon, margarita, mimosa,
   seltzer, tequila, cocktail, pint(?! glass), tall ?boy, belly buster, feast, dinner, breakfast,
   (?:dollar|dime|buck[ -]a|cent|\\$[\\d.]+)[ -](?:hot )?dog`);
 
 /** Clubs also play under the names of dishes, so a dish counts only beside a sign of a deal. */
 export const DISH = anyOf(`
   hot ?dog, corny? dog, taco, pizza, burger, wing, nacho, brat, w(?:ie|ei|ee)n(?:er|ie), ice cream,
-  soda, popcorn, pretzel, bbq, barbecue, draft, slice, meal, fries, lunch, chicken, snack`);
+  soda, popcorn, pretzel, bbq, barbecue, draft, slice, meal, fries, lunch, chicken, snack,
+  cheese`);
 
 export const DEAL = anyOf(`
   \\$[\\d.]+, \\d+¢, dollar, buck, cent, free, half[ -](?:price|off), bogo, 2[ -]for[ -]1, deal,

@@ -27,8 +27,16 @@ export const readFlag = (text) => {
 /** Optional text, where people write a stand-in for "nothing". */
 export const readDetail = (text) => (/^(n\/a|tb[ad]|[-–—])$/i.test(text) ? null : text);
 
+/** An id or a section, which a spreadsheet may have taken for a number. */
+export const readCode = (text) => {
+  if (/^\d([.,]\d+)?e\+\d+$/i.test(text)) {
+    throw new Refusal('was turned into a number, and may have lost digits. Format it as text.');
+  }
+  return text.replace(/^(\d+)\.0+$/, '$1');
+};
+
 export const readDegrees = (text) => {
-  const match = /^([+−–-])?(\d+(?:[.,]\d+)?)\s*°?\s*([nsew])?$/i.exec(text);
+  const match = /^([+−–-])?(\d+(?:[.,]\d+)?(?:e[+-]?\d+)?)\s*°?\s*([nsew])?$/i.exec(text);
   if (!match) throw new Refusal('is not in decimal degrees, such as -87.6742.');
   const [, sign = '+', digits, compass = ''] = match;
   const size = Number(digits.replace(',', '.'));

@@ -20,8 +20,8 @@ const applyRecords = (kind, { records, rows }, { draft, findings }, rules) => {
   if (rows.length === 0) return;
 
   const apply = (id, origin, values) => {
-    const record = patch(draft[kind].get(id) ?? { ...defaults, id }, merge(id, origin, values));
-    draft.put(kind, complete(record));
+    const record = patch(draft[kind].get(id) ?? { id }, merge(id, origin, values));
+    draft.put(kind, complete({ ...defaults, ...record }));
   };
   const [identified, unidentified] = splitById(rows);
   findings.tryEach(identified, ({ origin, values }) => apply(values.id, origin, values));

@@ -28,13 +28,12 @@ const checkFilled = (kind, values, fields) => {
   if (missing) throw new Refusal(`${SHEET_KINDS[kind].columns[missing].label} is missing.`);
 };
 
-export const planGuides = ({ rows }, { draft, findings, source }) => {
+export const planGuides = ({ rows }, { draft, findings }) => {
   const findVenue = createVenueFinder(draft.venues);
   const merge = createRepeatMerger();
   findings.tryEach(rows, ({ origin, values }) => {
-    const cells = { sourceUrl: source, ...values };
-    checkFilled('guides', cells, Object.keys(SHEET_KINDS.guides.columns));
-    const { venue, topic, ...block } = cells;
+    checkFilled('guides', values, Object.keys(SHEET_KINDS.guides.columns));
+    const { venue, topic, ...block } = values;
     const { id } = findVenue(venue);
     const guide = { [topic]: merge(`${id} ${topic}`, origin, block) };
     draft.put('venues', withChecked({ ...draft.venues.get(id), ...guide }));

@@ -29,6 +29,7 @@ const putSides = (fixtureId, teams, schedule, { draft, fixtures }) => {
     if (!team.id) return [];
     const side = published.find(({ teamId }) => teamId === team.id);
     const opponent = teams[1 - at];
+    const leavesGatesToHome = side && !side.gatesOpenUtc && published[0].gatesOpenUtc;
     return patch(side, {
       id: side?.id ?? unusedId(`${fixtureId}-${at === 0 ? 'home' : 'away'}`, draft.games),
       teamId: team.id,
@@ -36,7 +37,7 @@ const putSides = (fixtureId, teams, schedule, { draft, fixtures }) => {
       isHome: at === 0,
       ...schedule,
       startUtc: schedule.startUtc ?? null,
-      gatesOpenUtc: schedule.gatesOpenUtc ?? null,
+      gatesOpenUtc: leavesGatesToHome ? null : (schedule.gatesOpenUtc ?? null),
       fixtureId: side && !opponent.id ? undefined : fixtureId,
     });
   });

@@ -1,5 +1,6 @@
 import { Refusal } from '../../Refusal.js';
 import { quote } from '../../reporting/wording.js';
+import { refuseMissing } from '../ids.js';
 import { atMostOne, nameIn, prefer } from '../names.js';
 import { carryAlong, instantOf, resolveSlot, slotOf } from '../when.js';
 import { fixtureIdOf, teamsOf } from './fixtures.js';
@@ -14,7 +15,7 @@ export const resolveTeams = (values, sides, { draft, findTeams }) => {
     ),
   );
   return ['home', 'away'].map((label, at) => {
-    if (!references[at] && !published[at]) throw new Refusal(`${label} is missing.`);
+    if (!references[at] && !published[at]) throw refuseMissing(label, 'game', values.id);
     if (!references[at]) return published[at];
     const shares = (field) => (team) =>
       options[1 - at].some((rival) => rival !== team && rival[field] === team[field]);

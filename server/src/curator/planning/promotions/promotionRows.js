@@ -2,7 +2,7 @@ import { groupBy, patch } from '../../collections.js';
 import { Refusal } from '../../Refusal.js';
 import { quote } from '../../reporting/wording.js';
 import { TAGS, titleKey } from '../identities.js';
-import { readableId, splitById, unusedId } from '../ids.js';
+import { readableId, refuseMissing, splitById, unusedId } from '../ids.js';
 import { byStart, matchRows } from '../matching.js';
 import { atMostOne, prefer, refuseUnknown } from '../names.js';
 import { skipOutdated } from '../outdated.js';
@@ -16,11 +16,7 @@ const keyOf = (teamId, { date, title }) => `${teamId}|${date}|${titleKey(title)}
 
 const resolveTeamId = ({ id, team: reference, league }, current, { findTeams }) => {
   if (!reference && current) return current.teamId;
-  if (!reference) {
-    throw new Refusal(
-      id ? `no promotion has the id ${quote(id)}, and team is missing.` : 'team is missing.',
-    );
-  }
+  if (!reference) throw refuseMissing('team', 'promotion', id);
   const options = prefer(findTeams(reference, league), (team) => team.id === current?.teamId);
   const team = atMostOne(options, reference);
   if (!team) throw refuseUnknown('team', reference);

@@ -1,4 +1,5 @@
 import App from '@firstfans/mobile/App';
+import { openRuntime } from '@firstfans/mobile/src/store/runtime';
 import { Colors } from '@firstfans/mobile/src/theme/theme';
 import { LINK_PREFIX } from '@firstfans/mobile/src/utils/appLinks';
 import { useFonts } from 'expo-font';
@@ -26,7 +27,7 @@ const Preview = () => {
   if (!Page && !isAppRunning) setAppRunning(true);
 
   useEffect(() => {
-    window.preview = { services, openPage: setPageName };
+    window.preview = { services, openPage: setPageName, runtime: () => openRuntime(services) };
   }, []);
 
   const openApp = (link) => {

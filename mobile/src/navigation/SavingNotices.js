@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useToast } from '../components/ToastProvider';
-import { selectSaving, setAsideChanged } from '../store/savingSlice';
+import { selectWasSetAside, setAsideChanged } from '../store/recoverySlice';
+import { selectHasSaveFailed } from '../store/savingSlice';
 
 /** Tells the fan when what they made could not be saved or read. */
 const SavingNotices = ({ save }) => {
-  const { hasFailed, wasSetAside } = useSelector(selectSaving);
+  const hasFailed = useSelector(selectHasSaveFailed);
+  const wasSetAside = useSelector(selectWasSetAside);
   const [retries, setRetries] = useState(0);
   const showToast = useToast();
   const dispatch = useDispatch();
@@ -22,7 +24,8 @@ const SavingNotices = ({ save }) => {
   useEffect(() => {
     if (!wasSetAside) return undefined;
     return showToast({
-      message: "Your saved teams couldn't be read, so FirstFans kept a copy and started afresh.",
+      message:
+        "Some of what you saved couldn't be read. Check your teams, reminders and checklists.",
       action: { title: 'OK', onPress: () => dispatch(setAsideChanged(false)) },
       isLasting: true,
     });

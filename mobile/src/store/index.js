@@ -1,10 +1,12 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { FLUSH, PERSIST, persistReducer, persistStore } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
+import { asciiJson } from '../api/storedParts';
 import { oneAtATime } from '../utils/oneAtATime';
+import { setAsideChanged } from './recoverySlice';
 import { SAVED_REDUCERS, UNSAVED_REDUCERS } from './reducers';
-import { readSavedState, SAVED_STATE } from './savedState';
-import { saveEnded, setAsideChanged } from './savingSlice';
+import { readSavedState, SAVED_STATE, writeSavedText } from './savedState';
+import { saveEnded } from './savingSlice';
 import { watchSlices } from './watchSlices';
 
 const SAVED_SLICES = Object.keys(SAVED_REDUCERS);
@@ -22,7 +24,7 @@ export const openStore = async (services) => {
   const writeLatest = oneAtATime(async () => {
     const text = latest;
     try {
-      if (text !== onDisk) await services.fanStorage.setItem(SAVED_STATE.key, text);
+      if (text !== onDisk) await writeSavedText(services.fanStorage, text);
       onDisk = text;
     } catch {
       onDisk = undefined;
@@ -39,7 +41,7 @@ export const openStore = async (services) => {
     getStoredState: async () => saved.state,
     storage: {
       setItem: (key, text) => {
-        latest = text;
+        latest = asciiJson(text);
         return writeLatest();
       },
     },
@@ -53,7 +55,6 @@ export const openStore = async (services) => {
   await new Promise((resolve) => {
     persistor = persistStore(store, null, resolve);
   });
-  if (saved.wasSetAside) store.dispatch(setAsideChanged(true));
 
   // redux-persist would write on a timer, and Android stops timers in the background.
   const save = () => {
@@ -61,6 +62,7 @@ export const openStore = async (services) => {
     return writeLatest();
   };
   watchSlices(store, SAVED_SLICES, save);
+  if (saved.wasSetAside) store.dispatch(setAsideChanged(true));
 
   return { store, save };
 };

@@ -2,19 +2,16 @@ import { createSlice } from '@reduxjs/toolkit';
 
 const savingSlice = createSlice({
   name: 'saving',
-  initialState: { hasFailed: false, wasSetAside: false },
+  initialState: { hasFailed: false },
   reducers: {
     saveEnded: (state, { payload: { hasFailed } }) => {
       state.hasFailed = hasFailed;
     },
-    setAsideChanged: (state, { payload: wasSetAside }) => {
-      state.wasSetAside = wasSetAside;
-    },
   },
 });
 
-export const { saveEnded, setAsideChanged } = savingSlice.actions;
+export const { saveEnded } = savingSlice.actions;
 
-export const selectSaving = (state) => state.saving;
+export const selectHasSaveFailed = (state) => state.saving.hasFailed;
 
 export default savingSlice.reducer;

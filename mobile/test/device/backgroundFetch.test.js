@@ -1,5 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
-import { AppRegistry, DeviceEventEmitter } from 'react-native';
+import { AppRegistry, AppState, DeviceEventEmitter, Platform } from 'react-native';
 import native from 'react-native-background-fetch/src/NativeBackgroundFetch';
 import { registerBackgroundFetch } from '../../src/services/device/backgroundFetch';
 
@@ -16,7 +16,7 @@ const register = (refresh) => {
   return tasks.mock.lastCall[1]();
 };
 
-beforeEach(() => native.finish.mockClear());
+beforeEach(() => jest.clearAllMocks());
 
 test('a headless refresh is finished only once it has run', async () => {
   let endRefresh;
@@ -45,4 +45,15 @@ test('when time runs out the task is finished at once', async () => {
   DeviceEventEmitter.emit('fetch', { taskId: 'open', timeout: true });
   expect(native.finish.mock.calls).toEqual([['headless'], ['open']]);
   expect(refresh).not.toHaveBeenCalled();
+});
+
+test('on Android a start with no screen leaves the schedule alone until the app shows', () => {
+  const android = jest.replaceProperty(Platform, 'OS', 'android');
+  AppState.currentState = 'background';
+  register(jest.fn());
+  expect(native.configure).not.toHaveBeenCalled();
+  const [, onChange] = AppState.addEventListener.mock.lastCall;
+  onChange('active');
+  expect(native.configure).toHaveBeenCalledTimes(1);
+  android.restore();
 });

@@ -25,6 +25,16 @@ const midnightsIn = (zone, from, until) => {
   return Array.from({ length }, (_, days) => endOfVenueDay(addDays(today, days), zone));
 };
 
+/** `answerAt`, asked again only once the zone's day has changed. */
+const daily = (zone, answerAt) => {
+  let kept;
+  return (instant) => {
+    const day = venueDay(instant, zone);
+    if (day !== kept?.day) kept = { day, answer: answerAt(instant) };
+    return kept.answer;
+  };
+};
+
 /**
  * Home's rules, made quick to ask at many instants between `from` and `until`. The promos of one
  * day in one zone come and go together, so the rules are shown only the first of each such group,
@@ -46,6 +56,7 @@ export const promoOutlook = (catalog, teamIds, from, until) => {
   const leaders = groupBy(groups.keys(), zoneOf);
   const zones = [...leaders.keys()];
   const zonesAsTeams = { promosOf: (zone) => leaders.get(zone) };
+  const zoneWeeks = zones.map((zone) => daily(zone, (at) => weekPromos(zonesAsTeams, [zone], at)));
 
   const badgeEnds = [...groups.values()]
     .flatMap(({ contenders }) => contenders.filter(({ status }) => status === 'changed'))
@@ -60,7 +71,9 @@ export const promoOutlook = (catalog, teamIds, from, until) => {
     nextAt: (instant) => nextPromo(zonesAsTeams, zones, instant),
     /** How many promos the week holds, and those of them that could earn a row. */
     weekAt: (instant) => {
-      const week = weekPromos(zonesAsTeams, zones, instant).map((leader) => groups.get(leader));
+      const week = zoneWeeks
+        .flatMap((weekAt) => weekAt(instant))
+        .map((leader) => groups.get(leader));
       return {
         count: week.reduce((total, { count }) => total + count, 0),
         contenders: week.flatMap(({ contenders }) => contenders).sort(comparePromos),

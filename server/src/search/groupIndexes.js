@@ -8,6 +8,7 @@ import {
   utcDay,
 } from '@firstfans/contract';
 import { forEachInSlices } from '../inSlices.js';
+import { addTo } from './addTo.js';
 import { citiesOf } from './cities.js';
 import { buildWordIndex } from './wordIndex.js';
 
@@ -26,11 +27,6 @@ const namesOf = ({ name, aliases = [] }) => [name, ...aliases];
 
 const sortedByName = (records) =>
   [...records.values()].sort((a, b) => compareText(a.name, b.name) || compareText(a.id, b.id));
-
-const addTo = (lists, key, item) => {
-  if (!lists.has(key)) lists.set(key, []);
-  lists.get(key).push(item);
-};
 
 // Sorted a day at a time, because one sort of them all could not pause for requests.
 const upcomingPromos = async (records, instant) => {

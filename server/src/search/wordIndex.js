@@ -2,6 +2,7 @@
 // such as "night" hits half the catalog; here a hit costs one byte.
 import SearchableMap from 'minisearch/SearchableMap';
 import { forEachInSlices } from '../inSlices.js';
+import { addTo } from './addTo.js';
 import { wordsOf } from './words.js';
 
 const POINTS = {
@@ -9,17 +10,20 @@ const POINTS = {
   prefix: { names: 3, context: 1 },
 };
 
+// A word leads to the texts that hold it, and a text to the positions of the items that have it.
+// Titles and team names repeat, so each is split into words only once.
 const collectPositions = async (items, textsOf) => {
-  const byWord = new SearchableMap();
+  const byWord = new Map();
   const byText = new Map();
-  const entryFor = (word) => byWord.fetch(word, () => ({ names: [], context: [] }));
+  const newEntry = (text) => {
+    const entry = { names: [], context: [] };
+    byText.set(text, entry);
+    for (const word of new Set(wordsOf(text))) addTo(byWord, word, entry);
+    return entry;
+  };
   const add = (field, texts, position) => {
     for (const text of texts) {
-      if (text === undefined) continue;
-      if (!byText.has(text)) byText.set(text, wordsOf(text).map(entryFor));
-      for (const { [field]: positions } of byText.get(text)) {
-        if (positions.at(-1) !== position) positions.push(position);
-      }
+      if (text !== undefined) (byText.get(text) ?? newEntry(text))[field].push(position);
     }
   };
   await forEachInSlices(items.entries(), ([position, item]) => {
@@ -27,7 +31,7 @@ const collectPositions = async (items, textsOf) => {
     add('names', names, position);
     add('context', context, position);
   });
-  return byWord;
+  return SearchableMap.from(byWord);
 };
 
 /**
@@ -39,16 +43,19 @@ export const buildWordIndex = async (items, textsOf) => {
 
   const pointsFor = (spellings) => {
     const earned = new Uint8Array(items.length);
-    const award = (entry, points) => {
-      for (const field in entry) {
-        const worth = points[field];
-        for (const position of entry[field]) earned[position] = Math.max(earned[position], worth);
+    const raise = (positions, worth) => {
+      for (const position of positions) earned[position] = Math.max(earned[position], worth);
+    };
+    const award = (entries, points) => {
+      for (const { names, context } of entries) {
+        raise(names, points.names);
+        raise(context, points.context);
       }
     };
     for (const { text, mayBePrefix } of spellings) {
       if (byWord.has(text)) award(byWord.get(text), POINTS.wholeWord);
       if (!mayBePrefix) continue;
-      for (const entry of byWord.atPrefix(text).values()) award(entry, POINTS.prefix);
+      for (const entries of byWord.atPrefix(text).values()) award(entries, POINTS.prefix);
     }
     return earned;
   };

@@ -101,6 +101,15 @@ test('a backup loads even when it has outgrown the limit on other files', async 
   );
 });
 
+test('JSON may write an instant with any offset, and an absent field as null', async () => {
+  const catalog = createMemoryCatalog();
+  const fields = { teamId: 'cubs', startUtc: '2027-01-14 19:00:00-06:00', eligibility: null };
+  await catalog.importJson({ promotions: [aPromotion(fields)] });
+  assert.deepEqual(catalog.all('promotions'), [
+    aPromotion({ teamId: 'cubs', startUtc: '2027-01-15T01:00:00.000Z' }),
+  ]);
+});
+
 test('unsound JSON is refused with the record and the cause', async () => {
   const promotion = (fields) => ({ promotions: [aPromotion({ teamId: 'cubs', ...fields })] });
   const refusals = [

@@ -1,20 +1,23 @@
-import {
-  compareText,
-  isInstant,
-  KINDS,
-  RECORD_SHAPES,
-  recordProblem,
-  toIso,
-} from '@firstfans/contract';
+import { compareText, KINDS, RECORD_SHAPES, recordProblem, toIso } from '@firstfans/contract';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { Refusal } from '../Refusal.js';
 import { quote } from '../reporting/wording.js';
 import { checkRowCount } from './limits.js';
 
 const BACKUP_VERSION = 1;
 const INSTANT_FIELDS = ['startUtc', 'gatesOpenUtc', 'updatedAt'];
+const WITH_OFFSET = /^[\d-]{10}[T ][\d:.]+(Z|[+-]\d\d(:?\d\d)?)$/;
 const OTHER_KEYS = ['backupVersion', 'identities', 'catalogId', 'asOf', 'full', 'removed'];
 
 export const BACKUP_OPENING = `{"backupVersion":${BACKUP_VERSION}`;
+
+/** Anything but an instant that states its offset is left for the record check to refuse. */
+const inUtc = (value) => {
+  const instant =
+    typeof value === 'string' && WITH_OFFSET.test(value) ? parseISO(value) : undefined;
+  return isValid(instant) ? toIso(instant) : value;
+};
 
 /** Leaves out nulls, writes instants one way, and refuses a field that would be lost. */
 const tidy = (type, value) => {
@@ -23,8 +26,8 @@ const tidy = (type, value) => {
   const tidied = {};
   for (const [field, inner] of Object.entries(value)) {
     if (!Object.hasOwn(type.fields, field)) throw new Refusal(`${quote(field)} is not a field.`);
-    if (INSTANT_FIELDS.includes(field) && isInstant(inner)) tidied[field] = toIso(inner);
-    else if (inner !== null) tidied[field] = tidy(type.fields[field], inner);
+    if (inner === null) continue;
+    tidied[field] = INSTANT_FIELDS.includes(field) ? inUtc(inner) : tidy(type.fields[field], inner);
   }
   return tidied;
 };

@@ -8,7 +8,7 @@ export const REFERENCES = {
 };
 
 /** The venue of a game or promotion. `records[kind]` are Maps by id. */
-export const venueOf = ({ venueId, gameId, teamId }, records) =>
+const venueOf = ({ venueId, gameId, teamId }, records) =>
   records.venues.get(venueId ?? (records.games.get(gameId) ?? records.teams.get(teamId)).venueId);
 
 export const zoneOf = (record, records) => venueOf(record, records).timezone;

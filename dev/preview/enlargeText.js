@@ -1,8 +1,9 @@
 import { Dimensions } from 'react-native';
 
-// Icons, monograms, tab labels and the countdown's digits cap their size on a phone, and are the
-// only text hidden from screen readers.
-const SCALED_TEXT = '[dir="auto"]:not([aria-hidden="true"], [aria-hidden="true"] *)';
+// Text that is part of a picture caps its size on a phone: icons, monograms, tab labels, the
+// countdown's digits and the widget previews.
+const SCALED_TEXT =
+  '[dir="auto"]:not([aria-hidden="true"], [aria-hidden="true"] *, [role="img"] *)';
 
 /** Stands in for a phone's text size setting, which react-native-web does not have. */
 export const enlargeText = (fontScale) => {

@@ -7,7 +7,7 @@ import {
   usePanGesture,
 } from 'react-native-gesture-handler';
 import { PANEL_WIDTH } from '../theme/layout';
-import { Colors, Motion, Radius, Space } from '../theme/theme';
+import { Colors, Motion, Radius, Space, TOUCH_TARGET } from '../theme/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import { PaneProvider } from './layout/Pane';
@@ -70,7 +70,7 @@ const Sheet = ({ title, isTall, onClose, children }) => {
             style={[
               styles.stage,
               styles.untouchable,
-              { marginTop: top + Space.lg },
+              { marginTop: top + (isPanel ? Space.lg : TOUCH_TARGET) },
               isPanel && [styles.panelStage, { marginBottom: insets.bottom + Space.lg }],
             ]}
           >

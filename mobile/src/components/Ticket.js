@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
+import { teamColors } from '../theme/teamColors';
 import { Colors, Radius, Space } from '../theme/theme';
 import { SPORT_LOOKS } from '../utils/teamText';
 import Icon from './Icon';
 import { useLayout } from './layout/useLayout';
-import TeamWash from './TeamWash';
 import Touchable from './Touchable';
+import Wash from './Wash';
 
 const NOTCH = 10;
 
@@ -42,7 +43,7 @@ const Ticket = ({ team, stub, children, ...props }) => {
   return (
     <Surface style={styles.ticket} {...props}>
       <View style={[styles.face, isShort && styles.shortFace]}>
-        <TeamWash team={team} />
+        <Wash color={teamColors(team).wash} />
         <Icon
           name={SPORT_LOOKS[team.sport].icon}
           size={176}

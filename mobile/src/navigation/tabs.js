@@ -3,7 +3,7 @@ export const TABS = [
   { name: 'HomeTab', root: 'Home', title: 'Home', icon: 'home-variant' },
   { name: 'DiscoverTab', root: 'Discover', title: 'Discover', icon: 'compass' },
   { name: 'TeamsTab', root: 'MyTeams', title: 'My Teams', icon: 'star' },
-  { name: 'GameDayTab', root: 'GameDay', title: 'Game Day', icon: 'stadium' },
+  { name: 'GameDayTab', root: 'GameDay', title: 'Game Day', icon: 'stadium-variant' },
 ];
 
 export const tabWithRoot = (screenName) => TABS.find(({ root }) => root === screenName);

@@ -3,6 +3,7 @@ import { Space } from './theme';
 const MEDIUM_FROM = 600;
 const EXPANDED_FROM = 840;
 const SHORT_UNDER = 480;
+const LARGE_TEXT_FROM = 1.5;
 
 export const RAIL_WIDTH = 88;
 export const TAB_BAR_HEIGHT = 64;
@@ -21,6 +22,8 @@ export const layoutFor = ({ width, height, fontScale }, insets) => {
     isShort,
     /** Short for its text, so whatever does not scroll must be kept small. */
     isCramped: height / fontScale < SHORT_UNDER,
+    /** Display type is then big enough at a heading's size. */
+    hasLargeText: fontScale >= LARGE_TEXT_FROM,
     safeWidth,
     sceneWidth,
     listPaneWidth: Math.round(Math.min(Math.max(sceneWidth * 0.4, 360), 480, sceneWidth / 2)),

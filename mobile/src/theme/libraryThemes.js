@@ -1,12 +1,13 @@
 import { DarkTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme } from 'react-native-paper';
-import { Colors, Fonts } from './theme';
+import { DefaultTheme } from 'react-native-paper';
+import { Colors } from './theme';
 
+// Importing Paper's dark theme would put the whole library in the bundle.
 export const paperTheme = {
-  ...MD3DarkTheme,
-  fonts: configureFonts({ config: { fontFamily: Fonts.regular } }),
+  ...DefaultTheme,
+  dark: true,
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     primary: Colors.gold,
     onPrimary: Colors.onGold,
     background: Colors.ground,

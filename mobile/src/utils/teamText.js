@@ -2,7 +2,7 @@ export const SPORT_LOOKS = {
   baseball: { label: 'Baseball', icon: 'baseball' },
   basketball: { label: 'Basketball', icon: 'basketball' },
   football: { label: 'Football', icon: 'football' },
-  hockey: { label: 'Hockey', icon: 'hockey-sticks' },
+  hockey: { label: 'Hockey', icon: 'hockey-puck' },
   soccer: { label: 'Soccer', icon: 'soccer' },
 };
 
@@ -21,3 +21,7 @@ export const opponentText = (event) =>
 /** "Chicago Bulls vs Minnesota Timberwolves" */
 export const matchupText = (event) =>
   [event.team.name, opponentText(event)].filter(Boolean).join(' ');
+
+/** "Bulls" for the Chicago Bulls. A soccer club's city is often all of its name. */
+export const shortTeamName = ({ name, city, sport }) =>
+  sport !== 'soccer' && name.startsWith(`${city} `) ? name.slice(city.length + 1) : name;

@@ -9,8 +9,8 @@ import { useLayout } from './useLayout';
 /** A screen's header, with its `actions`, over its content. */
 const Screen = ({ title, actions, isFullWidth, children }) => {
   const { margin, goBack, isDetail } = usePane();
-  const { isShort, gutter } = useLayout();
-  const isTopLevel = !goBack && !isDetail;
+  const { isShort, hasLargeText, gutter } = useLayout();
+  const [topLevel, inner] = hasLargeText ? ['heading', 'strong'] : ['screenTitle', 'heading'];
 
   return (
     <View style={styles.screen}>
@@ -21,7 +21,7 @@ const Screen = ({ title, actions, isFullWidth, children }) => {
             <AppText
               role="heading"
               aria-level={1}
-              variant={isTopLevel ? 'screenTitle' : 'heading'}
+              variant={goBack || isDetail ? inner : topLevel}
               style={styles.title}
             >
               {title}

@@ -1,10 +1,10 @@
 import { teamColors } from '../../theme/teamColors';
 import { linkTo } from '../../utils/appLinks';
 import { dayParts } from '../../utils/dateText';
-import { monogramOf } from '../../utils/teamText';
+import { monogramOf, shortTeamName } from '../../utils/teamText';
 import { dotted } from '../../utils/text';
 import { CATEGORY_LOOKS, FOLLOW_PROMPT, NO_PROMOS } from '../promotions/promoText';
-import { describePromo, shortTeamName } from './widgetText';
+import { describePromo } from './widgetText';
 
 // A card names its picture twice: `icon` in the app's icon font, `symbol` in Apple's SF Symbols.
 const CATEGORY_SYMBOLS = {

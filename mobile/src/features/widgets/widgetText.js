@@ -30,7 +30,3 @@ export const describePromo = (promo, now, deviceZone) => {
     link: linkTo('Promotion', promo.id),
   };
 };
-
-/** "Bulls" for the Chicago Bulls. A soccer club's city is often all of its name. */
-export const shortTeamName = ({ name, city, sport }) =>
-  sport !== 'soccer' && name.startsWith(`${city} `) ? name.slice(city.length + 1) : name;

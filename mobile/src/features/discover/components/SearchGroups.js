@@ -36,7 +36,7 @@ const SearchGroups = ({ found: { teams, promos, venues, cities }, empty }) => {
       data: position ? nearestFirst(venues, position) : venues,
       renderRow: ({ id, name, city, miles }, place) => (
         <LinkRow
-          icon="stadium"
+          icon="stadium-variant"
           title={name}
           detail={dotted(city, position && milesText(miles))}
           isSelected={isOpen('Venue', id)}

@@ -6,7 +6,7 @@ import { useLayout } from '../../../components/layout/useLayout';
 import Wrap from '../../../components/layout/Wrap';
 import Tag from '../../../components/Tag';
 import { useTicker } from '../../../services/ClockProvider';
-import { Colors, Radius, Space } from '../../../theme/theme';
+import { Colors, Radius, Space, TextStyles } from '../../../theme/theme';
 import { TIME_TBA } from '../../../utils/dateText';
 import { countdownTo } from '../countdown';
 import { countdownSentence, phaseText } from '../gameText';
@@ -33,7 +33,7 @@ const tilesFor = ({ phase, daysAway, toStart }) => {
 };
 
 const Countdown = ({ game }) => {
-  const { isShort } = useLayout();
+  const digits = useLayout().isShort ? 'hero' : 'numeral';
   const countdown = countdownTo(game, useMinuteWhileShown());
   const { phase } = countdown;
 
@@ -48,9 +48,9 @@ const Countdown = ({ game }) => {
         {tilesFor(countdown).map(({ value, caption, isWords }, index) => (
           <View key={index} style={[styles.tile, isWords && styles.wide]}>
             <AppText
-              variant={isShort || isWords ? 'hero' : 'numeral'}
+              variant={isWords ? 'hero' : digits}
               maxFontSizeMultiplier={1}
-              style={styles.value}
+              style={[styles.value, { lineHeight: TextStyles[digits].lineHeight }]}
             >
               {value}
             </AppText>
@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     borderRadius: Radius.control,
     backgroundColor: Colors.shade,
   },
-  wide: { flex: 2, gap: Space.xs },
+  wide: { flex: 2 },
   value: { fontVariant: ['tabular-nums'] },
 });
 

@@ -9,16 +9,21 @@ import TextButton from '../../../components/TextButton';
 import Touchable from '../../../components/Touchable';
 import { Colors, Space, TOUCH_TARGET } from '../../../theme/theme';
 import { EligibilityTag, SpecialTicketTag, StatusTag } from '../../promotions/components/PromoTags';
+import { isLimited } from '../../promotions/promoRules';
 import { CATEGORY_LOOKS } from '../../promotions/promoText';
 
 const FIRST_PROMOS = 3;
+
+// These go first, so that folding a long list does not hide them.
+const needsPlanning = (promo) => isLimited(promo) || promo.ticketPackage === true;
 
 /** The stub of Game Day's ticket. */
 const GamePromos = ({ promos }) => {
   const open = useOpen();
   const [showsAll, setShowsAll] = useState(false);
   const isFoldable = promos.length > FIRST_PROMOS + 1;
-  const shown = isFoldable && !showsAll ? promos.slice(0, FIRST_PROMOS) : promos;
+  const inOrder = [...promos].sort((a, b) => needsPlanning(b) - needsPlanning(a));
+  const shown = isFoldable && !showsAll ? inOrder.slice(0, FIRST_PROMOS) : inOrder;
 
   if (promos.length === 0) {
     return (

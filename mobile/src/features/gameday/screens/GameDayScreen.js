@@ -26,7 +26,7 @@ const GameDayScreen = () => {
     <Page>
       {notice}
       <EmptyState
-        icon="stadium-outline"
+        icon="stadium-variant"
         title="No upcoming home games."
         message={
           hasGames

@@ -7,8 +7,9 @@ import Strip from '../../../components/layout/Strip';
 import { useLayout } from '../../../components/layout/useLayout';
 import SectionTitle from '../../../components/SectionTitle';
 import TeamBadge from '../../../components/TeamBadge';
-import TeamWash from '../../../components/TeamWash';
+import Wash from '../../../components/Wash';
 import { useClockValue } from '../../../services/ClockProvider';
+import { teamColors } from '../../../theme/teamColors';
 import { Space } from '../../../theme/theme';
 import { dayText } from '../../../utils/dateText';
 import { lines } from '../../../utils/text';
@@ -26,7 +27,7 @@ const BestCard = ({ promo, width, isSelected }) => {
       style={[styles.card, { width }]}
       onPress={() => open('Promotion', { id: promo.id })}
     >
-      <TeamWash team={promo.team} reach={0.7} />
+      <Wash color={teamColors(promo.team).wash} reach={0.7} />
       <View style={styles.top}>
         <TeamBadge team={promo.team} />
         <StatusTag promo={promo} />

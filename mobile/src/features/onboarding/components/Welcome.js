@@ -29,12 +29,12 @@ const PROMISES = [
 
 /** The pane beside the team picker in a wide window. */
 const Welcome = () => {
-  const { isShort } = useLayout();
+  const { isShort, hasLargeText } = useLayout();
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.welcome}>
       <BrandMark size={isShort ? 72 : 112} />
       <View style={styles.words}>
-        <AppText variant={isShort ? 'hero' : 'numeral'}>
+        <AppText variant={isShort || hasLargeText ? 'hero' : 'numeral'}>
           <Wordmark />
         </AppText>
         <AppText variant="subheading" color="textSoft">

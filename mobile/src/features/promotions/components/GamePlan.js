@@ -15,7 +15,7 @@ const GamePlan = ({ promo: { game, team }, venue }) => {
     <>
       <SectionTitle title="Game plan">{game && <PlanGameButton game={game} />}</SectionTitle>
       <LinkRow
-        icon="stadium"
+        icon="stadium-variant"
         title={venue.name}
         detail={dotted(venue.city, game && gatesText(game, deviceZone))}
         onPress={() => open('Venue', { id: venue.id })}

@@ -10,6 +10,7 @@ import TeamBadge from '../../../components/TeamBadge';
 import { useClockValue, useDeviceZone } from '../../../services/ClockProvider';
 import { Colors, Space } from '../../../theme/theme';
 import { startText, whenText } from '../../../utils/dateText';
+import { shortTeamName } from '../../../utils/teamText';
 import { dotted } from '../../../utils/text';
 import { promoStatusText } from '../promoRules';
 import { CATEGORY_LOOKS, spokenPromo } from '../promoText';
@@ -17,8 +18,8 @@ import { SpecialTicketTag, StatusTag } from './PromoTags';
 
 /** A row leaves out what the headings above it already say. */
 const DETAILS = {
-  nothing: whenText,
-  day: (promo, deviceZone) => dotted(promo.team.name, startText(promo, deviceZone)),
+  nothing: (promo, deviceZone) => dotted(whenText(promo, deviceZone), shortTeamName(promo.team)),
+  day: (promo, deviceZone) => dotted(startText(promo, deviceZone), promo.team.name),
   teamAndDay: (promo, deviceZone) => dotted(startText(promo, deviceZone), promo.eligibility),
 };
 

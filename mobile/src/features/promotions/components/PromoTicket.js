@@ -8,12 +8,15 @@ import { Space, TOUCH_TARGET } from '../../../theme/theme';
 import { whenText } from '../../../utils/dateText';
 import { SpecialTicketTag, StatusTag } from './PromoTags';
 
-const LONGEST_HERO_TITLE = 48;
+/** Teams write anything from two words to a paragraph. */
+const titleVariant = ({ length }, isTight) => {
+  if (length > 120) return 'strong';
+  return length > 48 || isTight ? 'heading' : 'hero';
+};
 
 /** `children` go under the title, and `stubEnd` opposite the date. */
 const PromoTicket = ({ promo, eyebrow, titleProps, stubEnd, children, ...props }) => {
-  const { isShort, fontScale } = useLayout();
-  const isHero = promo.title.length <= LONGEST_HERO_TITLE && !isShort && fontScale < 1.5;
+  const { isShort, hasLargeText } = useLayout();
 
   const stub = (
     <Wrap style={styles.stub}>
@@ -33,7 +36,7 @@ const PromoTicket = ({ promo, eyebrow, titleProps, stubEnd, children, ...props }
         <StatusTag promo={promo} />
         <SpecialTicketTag promo={promo} />
       </Wrap>
-      <AppText variant={isHero ? 'hero' : 'heading'} {...titleProps}>
+      <AppText variant={titleVariant(promo.title, isShort || hasLargeText)} {...titleProps}>
         {promo.title}
       </AppText>
       {children}

@@ -6,12 +6,13 @@ import Card from '../../../components/Card';
 import { useOpen } from '../../../components/layout/Pane';
 import Wrap from '../../../components/layout/Wrap';
 import TeamBadge from '../../../components/TeamBadge';
-import TeamWash from '../../../components/TeamWash';
+import Wash from '../../../components/Wash';
+import { teamColors } from '../../../theme/teamColors';
 import { Space } from '../../../theme/theme';
 import { dayText } from '../../../utils/dateText';
 import { SPORT_LOOKS } from '../../../utils/teamText';
-import { SpecialTicketTag, StatusTag } from '../../promotions/components/PromoTags';
-import { NO_PROMOS } from '../../promotions/promoText';
+import { StatusTag } from '../../promotions/components/PromoTags';
+import { NO_PROMOS, SPECIAL_TICKET } from '../../promotions/promoText';
 import { useFollow } from '../useFollow';
 import FollowStar from './FollowStar';
 
@@ -32,7 +33,7 @@ const TeamTile = ({ team, promo, isSelected }) => {
           onPress={() => open('Team', { id: team.id })}
           onAccessibilityAction={toggleFollow}
         >
-          <TeamWash team={team} reach={0.7} />
+          <Wash color={teamColors(team).wash} reach={0.7} />
           <TeamBadge team={team} size={46} />
           <View style={styles.identity}>
             <AppText variant="subheading">{team.name}</AppText>
@@ -49,7 +50,11 @@ const TeamTile = ({ team, promo, isSelected }) => {
                 <StatusTag promo={promo} />
               </Wrap>
               <AppText numberOfLines={2}>{promo.title}</AppText>
-              <SpecialTicketTag promo={promo} />
+              {promo.ticketPackage && (
+                <AppText variant="label" color="warning">
+                  {SPECIAL_TICKET}
+                </AppText>
+              )}
             </>
           ) : (
             <AppText variant="caption" color="textSoft">

@@ -1,5 +1,8 @@
+import Button from '../../../components/Button';
 import CatalogGate from '../../../components/CatalogGate';
+import EmptyState from '../../../components/EmptyState';
 import IconButton from '../../../components/IconButton';
+import Page from '../../../components/layout/Page';
 import PageList from '../../../components/layout/PageList';
 import { useGrid, useOpen, useSelectedId } from '../../../components/layout/Pane';
 import Screen from '../../../components/layout/Screen';
@@ -31,24 +34,32 @@ const MyTeamsScreen = () => {
     </>
   );
 
+  const noTeams = (
+    <Page>
+      <EmptyState
+        icon="star-outline"
+        title="No teams yet"
+        message="Each team you follow gets a tile here, with its next promo."
+      >
+        <Button isPrimary title="Add a team" onPress={() => open('Discover')} />
+      </EmptyState>
+    </Page>
+  );
+
   return (
     <Screen title="My Teams" actions={actions}>
       <CatalogGate result={result} skeleton={['tiles', 'tiles']}>
-        {(followed) => (
-          <PageList
-            sections={[tileSection([...followed, ADD_TILE], grid, renderTile)]}
-            initialNumToRender={6}
-            footer={
-              <Note
-                text={
-                  followed.length > 0
-                    ? 'Press and hold a team to remove it.'
-                    : 'Teams you follow show here with their next promo.'
-                }
-              />
-            }
-          />
-        )}
+        {(followed) =>
+          followed.length === 0 ? (
+            noTeams
+          ) : (
+            <PageList
+              sections={[tileSection([...followed, ADD_TILE], grid, renderTile)]}
+              initialNumToRender={6}
+              footer={<Note text="Press and hold a team to remove it." />}
+            />
+          )
+        }
       </CatalogGate>
     </Screen>
   );

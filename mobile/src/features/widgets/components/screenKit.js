@@ -1,30 +1,14 @@
 import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/static';
 import { lruMemoize } from '@reduxjs/toolkit';
-import { useId } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import Wash from '../../../components/Wash';
 import { Colors, Radius } from '../../../theme/theme';
 import { lineHeightOf, zoomStyle } from '../layouts/kit';
-
-const Wash = ({ color }) => {
-  const id = useId();
-  return (
-    <Svg width="100%" height="100%">
-      <Defs>
-        <LinearGradient id={id} x1="0" y1="0" x2="1" y2="1">
-          <Stop offset={0} stopColor={color} />
-          <Stop offset={1} stopColor={Colors.card} />
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${id})`} />
-    </Svg>
-  );
-};
 
 const createKit = (zoom) => ({
   Frame: ({ label, wash, style, children }) => (
     <View accessible role="img" aria-label={label} style={[styles.frame, zoomStyle(style, zoom)]}>
-      <View style={StyleSheet.absoluteFill}>{wash && <Wash color={wash} />}</View>
+      {wash && <Wash color={wash} />}
       {children}
     </View>
   ),

@@ -1,6 +1,6 @@
 import { parseString } from 'xml2js';
 import { version } from '../../package.json';
-import { ANDROID_ART } from '../../scripts/brand/androidArt';
+import { ANDROID_ART } from '@firstfans/dev/brand/androidArt.cjs';
 import { WIDGET_NAMES } from '../../src/services/widgetStore';
 import { Colors, Fonts } from '../../src/theme/theme';
 import { LINK_PREFIX } from '../../src/utils/appLinks';

@@ -1,9 +1,9 @@
 const fs = require('node:fs');
-const mark = require('../../src/theme/brandMark.json');
-const { Colors, Fonts } = require('../../src/theme/theme');
+const mark = require('@firstfans/mobile/src/theme/brandMark.json');
+const { Colors, Fonts } = require('@firstfans/mobile/src/theme/theme');
 
 const font = fs.readFileSync(
-  require.resolve(`../../assets/fonts/${Fonts.extraBold}.ttf`),
+  require.resolve(`@firstfans/mobile/assets/fonts/${Fonts.extraBold}.ttf`),
   'base64',
 );
 

@@ -1,11 +1,11 @@
-// Draws every icon, launch mark and the wordmark from src/theme/brandMark.json.
+// Draws every icon, launch mark and the wordmark from mobile/src/theme/brandMark.json.
 const fs = require('node:fs');
 const path = require('node:path');
 const { chromium } = require('@playwright/test');
-const { chromiumOptions } = require('../../../test/support/chromium');
-const { APP_ROOT } = require('../commands');
-const { ANDROID_ART } = require('./androidArt');
-const { PICTURES } = require('./pictures');
+const { chromiumOptions } = require('../../test/support/chromium');
+const { APP_ROOT } = require('@firstfans/mobile/scripts/commands');
+const { ANDROID_ART } = require('./androidArt.cjs');
+const { PICTURES } = require('./pictures.cjs');
 
 const drawPictures = async () => {
   const browser = await chromium.launch(chromiumOptions());

@@ -1,4 +1,4 @@
-const mark = require('../../src/theme/brandMark.json');
+const mark = require('@firstfans/mobile/src/theme/brandMark.json');
 
 const SIDE = Number(mark.viewBox.split(' ')[2]);
 const HALF = SIDE / 2;

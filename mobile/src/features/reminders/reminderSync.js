@@ -42,6 +42,7 @@ export const createReminderSync = (runtime) => {
     };
     const planned = await planFromCache(fan);
     const reminders = planned ?? planReminders(undefined, fan, clock.now());
-    if (await reconcile(reminders, { hasCatalog: planned !== undefined })) matched = inputs;
+    const hasCatalog = planned !== undefined && !cache.getState().isDamaged;
+    if (await reconcile(reminders, { hasCatalog })) matched = inputs;
   };
 };

@@ -5,7 +5,7 @@ import { CHANNEL, notificationFor } from './notifeeContent';
 
 const ASKED_KEY = 'notifications.asked';
 // notifee refuses a time that has passed, and iOS never fires one that passes on its way there.
-const TOO_SOON_TO_SCHEDULE = SECOND;
+const TOO_SOON_TO_SCHEDULE = 2 * SECOND;
 
 // Android 14 silently drops an exact alarm, which is what notifee sets unless told otherwise.
 const triggerAt = (timestamp) => ({
@@ -43,10 +43,12 @@ export const createNotifeeScheduler = (storage) => {
 
   return {
     schedule: async (promotionId, fireAt, text) => {
+      // Decided now: if the app is suspended below, the trigger being replaced may fire meanwhile.
+      const isAhead = fireAt > Date.now() + TOO_SOON_TO_SCHEDULE;
       if ((await permissionStatus()) !== 'granted') return 'denied';
       await notifee.createChannel(CHANNEL);
       const notification = notificationFor(promotionId, text);
-      if (fireAt > Date.now() + TOO_SOON_TO_SCHEDULE) {
+      if (isAhead) {
         await notifee.createTriggerNotification(notification, triggerAt(fireAt));
       } else {
         await notifee.cancelTriggerNotification(promotionId);

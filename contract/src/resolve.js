@@ -1,5 +1,8 @@
 // Rules and screens work on resolved records: the stored record joined to what it refers to.
 
+// On Node 20, a spread followed by more fields is many times slower than this.
+const extend = (record, fields) => Object.assign({}, record, fields);
+
 const instantOf = (iso) => (iso === undefined ? undefined : Date.parse(iso));
 
 /**
@@ -10,13 +13,12 @@ export const resolveGame = (game, records) => {
   const team = records.teams.get(game.teamId);
   const venue = records.venues.get(game.venueId);
   if (!team || !venue) return undefined;
-  return {
-    ...game,
+  return extend(game, {
     team,
     venue,
     startAt: instantOf(game.startUtc),
     gatesAt: instantOf(game.gatesOpenUtc),
-  };
+  });
 };
 
 /**
@@ -29,12 +31,11 @@ export const resolvePromotion = (promotion, records) => {
   const game = storedGame && resolveGame(storedGame, records);
   const venue = game?.venue ?? records.venues.get(team?.venueId);
   if (!team || !venue) return undefined;
-  return {
-    ...promotion,
+  return extend(promotion, {
     team,
     venue,
     game,
     startAt: instantOf(promotion.startUtc) ?? game?.startAt,
     opponent: promotion.opponent ?? game?.opponent,
-  };
+  });
 };

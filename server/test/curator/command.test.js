@@ -123,7 +123,8 @@ describe("the curator's command", { concurrency: 2 }, () => {
 
     const backup = await original.run('export');
     assert.equal(JSON.parse(backup.stdout).promotions.length, 5002);
-    await restored.importFiles({ 'backup.json': backup.stdout });
+    const npmBanner = '\n> firstfans@1.0.0 catalog\n> node main.js export\n\n';
+    await restored.importFiles({ 'backup.json': npmBanner + backup.stdout });
     assert.deepEqual(await restored.run('export'), { stdout: backup.stdout, stderr: '' });
     const { stdout } = await restored.importFiles({
       'old.csv': 'team,date,title\nCubs,4/11/27,Fireworks',

@@ -13,9 +13,12 @@ const FILE_FAILURES = {
   EACCES: 'you do not have permission to read it.',
 };
 
+// What npm prints ahead of an export, unless it is run with --silent.
+const NPM_BANNER = /^(\r?\n> .*)+\s*(?=\{)/;
+
 const isBackup = async (handle) => {
-  const { buffer } = await handle.read(Buffer.alloc(BACKUP_OPENING.length), { position: 0 });
-  return buffer.toString() === BACKUP_OPENING;
+  const { buffer } = await handle.read({ position: 0 });
+  return buffer.toString().replace(NPM_BANNER, '').startsWith(BACKUP_OPENING);
 };
 
 const readBytes = async (path) => {
@@ -77,7 +80,7 @@ export const readImportFile = async ({ path, name }, findings) => {
   try {
     const bytes = await readBytes(path);
     if (/\.(xls[xm]?|ods|numbers)$/i.test(path)) return await readWorkbook(bytes, origin, findings);
-    const text = decode(bytes);
+    const text = decode(bytes).replace(NPM_BANNER, '');
     if (!/\S/.test(text)) throw new Refusal('is empty.');
     const isJson = /\.json$/i.test(path) || /^\s*\{/.test(text);
     if (isJson) return readJson(parseJson(text), origin, findings);

@@ -40,7 +40,15 @@ export const styles = {
     flex: '1 1 200px',
     minWidth: 0,
   },
-  control: { boxSizing: 'border-box', height: 36, padding: `0 ${Space.sm}px`, font: 'inherit' },
+  control: {
+    boxSizing: 'border-box',
+    height: 36,
+    padding: `0 ${Space.sm}px`,
+    border: `1px solid ${Colors.outline}`,
+    borderRadius: Space.sm,
+    background: Colors.control,
+    font: 'inherit',
+  },
   notification: {
     display: 'grid',
     gap: Space.xs,

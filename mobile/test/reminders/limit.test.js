@@ -1,7 +1,7 @@
 import { DAY } from '@firstfans/contract';
 import { NOTICE_ID } from '../../src/features/reminders/reminderLog';
 import { selectChoices } from '../../src/features/reminders/remindersSlice';
-import { busyCatalog, gameDayAt, launchRig } from './reminderRig';
+import { busyCatalog, gameDayAt, launchRig, pageText } from './reminderRig';
 
 const launchWithBells = async (shape) => {
   const catalog = busyCatalog(shape);
@@ -17,6 +17,8 @@ test('the slots go to "Remind me", then to leads by date, and the last to a noti
   expect(ids).toHaveLength(50);
   expect(ids.filter((id) => !/-d[0-3]-0$/.test(id))).toEqual([NOTICE_ID, 't3-d9-1']);
   expect(rig.pending()[NOTICE_ID]).toBe('2027-01-18T15:00:00.000Z');
+  expect(await pageText(rig, 't3-d9-1')).toMatch(/^Your reminder comes Sat, Jan 23/);
+  expect(await pageText(rig, 't3-d9-0')).toMatch(/^Your team reminder is waiting its turn/);
 });
 
 test('with every game covered there is no notice, and the rest go by date', async () => {

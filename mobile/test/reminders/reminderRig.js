@@ -2,7 +2,8 @@ import { addDays, toIso } from '@firstfans/contract';
 import { createMemoryScheduler } from '@firstfans/dev/standIns/memoryScheduler';
 import { aPromotion, aTeam, aVenue } from '../../../test/support/records';
 import { selectReminderLog } from '../../src/features/reminders/reminderLogSlice';
-import { reminderRequested } from '../../src/features/reminders/remindersSlice';
+import { reminderOutlook } from '../../src/features/reminders/reminderOutlook';
+import { reminderRequested, selectChoices } from '../../src/features/reminders/remindersSlice';
 import { teamBellChanged, teamFollowed } from '../../src/features/teams/followsSlice';
 import { openRuntime } from '../../src/store/runtime';
 import { createSignal } from '../../src/utils/createSignal';
@@ -33,6 +34,19 @@ export const busyCatalog = ({ teams, days, perGame }) => {
     promotions: upTo(teams).flatMap((team) => upTo(days).flatMap((day) => promosOn(team, day))),
   };
 };
+
+/** What the promo's page says of its reminder. */
+export const pageText = (rig, id) =>
+  rig.app.cache.read((catalog) => {
+    const choices = selectChoices(rig.app.store.getState());
+    const fan = {
+      choices,
+      log: rig.log(),
+      permission: rig.phone.permission(),
+      deviceZone: rig.zone,
+    };
+    return reminderOutlook(catalog.promo(id), fan, rig.now).text;
+  });
 
 // Nothing here waits on a timer, so the app is at rest after one turn of the event loop.
 const rest = () => new Promise(setImmediate);

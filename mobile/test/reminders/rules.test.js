@@ -1,30 +1,13 @@
 import { SECOND } from '@firstfans/contract';
 import { aPromotion, aTeam, aVenue } from '../../../test/support/records';
-import { reminderOutlook } from '../../src/features/reminders/reminderOutlook';
-import {
-  remindersSwitched,
-  reminderWithdrawn,
-  selectChoices,
-} from '../../src/features/reminders/remindersSlice';
+import { remindersSwitched, reminderWithdrawn } from '../../src/features/reminders/remindersSlice';
 import {
   removalFinished,
   teamBellChanged,
   teamFollowed,
   teamRemoved,
 } from '../../src/features/teams/followsSlice';
-import { gameDayAt, launchRig, NINE_TOMORROW } from './reminderRig';
-
-const pageText = (rig, id) =>
-  rig.app.cache.read((catalog) => {
-    const choices = selectChoices(rig.app.store.getState());
-    const fan = {
-      choices,
-      log: rig.log(),
-      permission: rig.phone.permission(),
-      deviceZone: rig.zone,
-    };
-    return reminderOutlook(catalog.promo(id), fan, rig.now).text;
-  });
+import { gameDayAt, launchRig, NINE_TOMORROW, pageText } from './reminderRig';
 
 test('reminders fire at 09:00 venue time on both sides of a clock change', async () => {
   const catalog = {

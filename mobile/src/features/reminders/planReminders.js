@@ -1,4 +1,4 @@
-import { comparePromos, isPromoUpcoming, toIso, utcDay } from '@firstfans/contract';
+import { addDays, comparePromos, isPromoOn, toIso, utcDay } from '@firstfans/contract';
 import { PENDING_LIMIT } from '../../services/reminderScheduler';
 import { groupBy, uniqueBy } from '../../utils/lists';
 import { NOTICE_TEXT, promoNotificationText } from './notificationText';
@@ -7,7 +7,7 @@ import { isChosen, isRequested, isTooLate, reminderTime, ringsFor } from './remi
 
 const gameOf = (promo) => `${promo.date} ${promo.gameId ?? promo.teamId}`;
 
-const byTime = (a, b) => a.fireAt - b.fireAt || comparePromos(a.promo, b.promo);
+const byTime = (a, b) => a.fireAt - b.fireAt;
 
 // Looking by id alone reads more of the cache, so it is left for a promo that has changed teams.
 const requestedPromo = (catalog, { promotionId, teamId, date }, now) =>
@@ -39,9 +39,13 @@ const firstUncovered = (queue, slots) => {
 };
 
 const planFromCatalog = (catalog, { choices, log, deviceZone }, now) => {
-  const promos = chosenPromos(catalog, choices, now).filter((promo) => isPromoUpcoming(promo, now));
+  const yesterday = addDays(utcDay(now), -1);
+  const promos = chosenPromos(catalog, choices, now).filter(
+    (promo) => promo.date >= yesterday && isPromoOn(promo),
+  );
   const logs = groupBy(log, ({ promotionId }) => promotionId);
-  const isUnsent = ({ id, date }) => !wasSent(logs.get(id) ?? [], { promotionId: id, date }, now);
+  const isUnsent = ({ id, date }) =>
+    !logs.has(id) || !wasSent(logs.get(id), { promotionId: id, date }, now);
   const entries = [...groupBy(promos.filter(isUnsent), gameOf)]
     .flatMap((game) => rankGame(game, choices))
     .sort((a, b) => a.rank - b.rank || byTime(a, b));

@@ -1,6 +1,7 @@
 import { hasPromoDayPassed, isGameCalledOff } from '@firstfans/contract';
+import { PENDING_LIMIT } from '../../services/reminderScheduler';
 import { dayText, timeText } from '../../utils/dateText';
-import { wasSent } from './reminderLog';
+import { isPending, wasSent } from './reminderLog';
 import { bellOf, isChosen, isRequested, isTooLate, reminderTime } from './reminderRules';
 
 /** Why a promo can have no reminder whatever the fan chooses, if that is so. */
@@ -12,34 +13,45 @@ export const obstacleTo = (promo, now) => {
   return promo.startAt === undefined ? 'the game may have started' : 'the game has already started';
 };
 
-const silenceOf = (promo, choices, permission) => {
-  if (!isChosen(choices, promo)) {
-    return bellOf(choices, promo.teamId).muted
-      ? 'you muted this team'
-      : "this team's bell is for highlighted promos only";
+const silenceOf = (promo, choices) => {
+  if (isChosen(choices, promo)) {
+    return choices.isOn ? undefined : 'all reminders are off in Reminder Settings';
   }
-  if (!choices.isOn) return 'all reminders are off in Reminder Settings';
-  return permission === 'denied' || permission === 'unasked' ? 'notifications are off' : undefined;
+  const bell = bellOf(choices, promo.teamId);
+  if (!bell) return undefined;
+  return bell.muted ? 'you muted this team' : "this team's bell is for highlighted promos only";
+};
+
+const lacksSlot = (promo, log) => {
+  const pending = log.filter(isPending);
+  return (
+    pending.length >= PENDING_LIMIT && !pending.some(({ promotionId }) => promotionId === promo.id)
+  );
+};
+
+const comingText = (promo, { choices, log, deviceZone }, now) => {
+  const isAsked = isRequested(choices, promo.id);
+  const subject = isAsked ? 'Your reminder' : 'Your team reminder';
+  const fireAt = reminderTime(promo);
+  if (fireAt <= now) return `${subject} is on its way.`;
+  if (lacksSlot(promo, log)) {
+    const remedy = isAsked ? 'Open FirstFans nearer the day.' : '“Remind me” puts it first.';
+    return `${subject} is waiting its turn: this device holds ${PENDING_LIMIT} at a time. ${remedy}`;
+  }
+  return `${subject} comes ${dayText(promo.date)}, around ${timeText(fireAt, promo.venue.timezone, deviceZone)}.`;
 };
 
 /**
- * `{ text, isSilent }`: when a promo's reminder will come, or why none will. Undefined while one
- * could come but the fan has not asked for it.
+ * When a promo's reminder will come, or why none will, as `{ kind, text }`. The kinds 'unchosen'
+ * and 'needsPermission' have no text; the others are 'set' and 'none'.
  */
-export const reminderOutlook = (promo, { choices, log, permission, deviceZone }, now) => {
-  const isAsked = isRequested(choices, promo.id);
-  const hasBell = bellOf(choices, promo.teamId) !== undefined;
-  const none = (reason) => reason && { text: `No reminder: ${reason}.`, isSilent: true };
-
-  if (wasSent(log, { promotionId: promo.id, date: promo.date }, now)) {
-    return { text: `Your reminder was sent on ${dayText(promo.date)}.`, isSilent: false };
+export const reminderOutlook = (promo, fan, now) => {
+  if (wasSent(fan.log, { promotionId: promo.id, date: promo.date }, now)) {
+    return { kind: 'set', text: `Your reminder was sent on ${dayText(promo.date)}.` };
   }
-  if (!isAsked && !hasBell) return none(obstacleTo(promo, now));
-  const reason = obstacleTo(promo, now) ?? silenceOf(promo, choices, permission);
-  if (reason) return none(reason);
-
-  const fireAt = reminderTime(promo);
-  const time = timeText(fireAt, promo.venue.timezone, deviceZone);
-  const when = fireAt > now ? `comes ${dayText(promo.date)}, around ${time}` : 'is on its way';
-  return { text: `Your ${isAsked ? 'reminder' : 'team reminder'} ${when}.`, isSilent: false };
+  const reason = obstacleTo(promo, now) ?? silenceOf(promo, fan.choices);
+  if (reason) return { kind: 'none', text: `No reminder: ${reason}.` };
+  if (!isChosen(fan.choices, promo)) return { kind: 'unchosen' };
+  if (fan.permission !== 'granted') return { kind: 'needsPermission' };
+  return { kind: 'set', text: comingText(promo, fan, now) };
 };

@@ -1,15 +1,22 @@
-import { venueInstant } from '@firstfans/contract';
+import { hasPromoDayPassed, venueInstant } from '@firstfans/contract';
 
 const REMINDER_TIME = '09:00';
 const ASSUMED_START = '19:00';
 
-export const reminderTime = ({ date, venue }) => venueInstant(date, REMINDER_TIME, venue.timezone);
+// Thousands of promos share a few hundred days, so each day's time is worked out once.
+const times = new Map();
+
+export const reminderTime = ({ date, venue: { timezone } }) => {
+  const key = `${date} ${timezone}`;
+  if (!times.has(key)) times.set(key, venueInstant(date, REMINDER_TIME, timezone));
+  return times.get(key);
+};
 
 /** After 09:00 a reminder is sent at once, but only until the game starts. */
 export const isTooLate = (promo, now) => {
   if (now < reminderTime(promo)) return false;
   const startAt = promo.startAt ?? venueInstant(promo.date, ASSUMED_START, promo.venue.timezone);
-  return now >= startAt || promo.game?.status === 'final';
+  return now >= startAt || promo.game?.status === 'final' || hasPromoDayPassed(promo, now);
 };
 
 export const isRequested = ({ requests }, id) =>

@@ -7,7 +7,7 @@ const LOOKS = {
   off: { status: 'Off', icon: 'bell-outline' },
   muted: { status: 'Muted', icon: 'bell-off-outline' },
   silenced: { status: 'On, but all reminders are off', icon: 'bell-sleep' },
-  denied: { status: 'On, but notifications are off', icon: 'bell-alert', color: 'warning' },
+  denied: { status: 'On, but notifications are off', icon: 'bell-alert-outline', color: 'danger' },
   highlighted: { status: 'Highlighted only', icon: 'bell-ring', color: 'gold' },
   on: { status: 'On', icon: 'bell-ring', color: 'gold' },
 };

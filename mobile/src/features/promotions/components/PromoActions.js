@@ -20,13 +20,15 @@ const PromoActions = ({ promo }) => {
     <>
       <Wrap>
         <RemindMeButton promo={promo} style={styles.main} />
-        <Button
-          title="Open"
-          accessibilityHint="Opens the team's announcement"
-          style={styles.secondary}
-          onPress={() => openLink(promo.sourceUrl)}
-        />
-        <Button title="Share" style={styles.secondary} onPress={share} />
+        <Wrap style={styles.secondary}>
+          <Button
+            title="Open"
+            accessibilityHint="Opens the team's announcement"
+            style={styles.secondary}
+            onPress={() => openLink(promo.sourceUrl)}
+          />
+          <Button title="Share" style={styles.secondary} onPress={share} />
+        </Wrap>
       </Wrap>
       <ReminderStatus promo={promo} />
     </>

@@ -13,7 +13,7 @@ const PermissionWarning = ({ isWanted }) => {
   if (permission === 'denied') {
     return (
       <Warning
-        text="Allow notifications for FirstFans in Settings to get your reminders."
+        text="Notifications are off. Allow them in Settings to get your reminders."
         remedy="Open Settings"
         onPress={openSettings}
       />

@@ -4,9 +4,13 @@ import { useClockValue } from '../../../services/ClockProvider';
 import { selectPermission } from '../permissionSlice';
 import { selectReminderLog } from '../reminderLogSlice';
 import { reminderOutlook } from '../reminderOutlook';
-import { isChosen } from '../reminderRules';
 import { selectChoices } from '../remindersSlice';
 import PermissionWarning from './PermissionWarning';
+
+const LOOKS = {
+  set: { icon: 'bell-ring-outline', color: 'textSoft' },
+  none: { icon: 'bell-off-outline', color: 'warning' },
+};
 
 /** Says when a promo's reminder will come, or why none will. */
 const ReminderStatus = ({ promo }) => {
@@ -15,22 +19,11 @@ const ReminderStatus = ({ promo }) => {
   const permission = useSelector(selectPermission);
   const outlook = (now, deviceZone) =>
     reminderOutlook(promo, { choices, log, permission, deviceZone }, now);
-  const text = useClockValue((...time) => outlook(...time)?.text);
-  const isSilent = useClockValue((...time) => outlook(...time)?.isSilent);
+  const text = useClockValue((...time) => outlook(...time).text);
+  const kind = useClockValue((...time) => outlook(...time).kind);
 
-  return (
-    <>
-      {text && (
-        <Note
-          aria-live="polite"
-          icon={isSilent ? 'bell-off-outline' : 'bell-ring-outline'}
-          color={isSilent ? 'warning' : 'textSoft'}
-          text={text}
-        />
-      )}
-      {isChosen(choices, promo) && <PermissionWarning isWanted />}
-    </>
-  );
+  if (kind === 'needsPermission') return <PermissionWarning isWanted />;
+  return text ? <Note aria-live="polite" text={text} {...LOOKS[kind]} /> : null;
 };
 
 export default ReminderStatus;

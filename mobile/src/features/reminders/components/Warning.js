@@ -7,7 +7,7 @@ import { Colors, Space } from '../../../theme/theme';
 /** Something that keeps reminders from coming, with the button that puts it right. */
 const Warning = ({ text, remedy, onPress }) => (
   <Card style={styles.card}>
-    <Note icon="bell-alert" color="warning" text={text} style={styles.note} />
+    <Note icon="bell-alert-outline" color="warning" text={text} style={styles.note} />
     <Button title={remedy} style={styles.button} onPress={onPress} />
   </Card>
 );

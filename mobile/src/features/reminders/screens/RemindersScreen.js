@@ -18,7 +18,6 @@ import { remindersSwitched, selectChoices } from '../remindersSlice';
 
 const PERMISSION_NOTES = {
   granted: { icon: 'check-circle-outline', text: 'Notifications are allowed.' },
-  denied: { icon: 'bell-off-outline', color: 'warning', text: 'Notifications are off.' },
   unasked: { text: "Notifications aren't set up yet. You're asked at your first reminder." },
 };
 
@@ -41,7 +40,7 @@ const RemindersScreen = () => {
         isOn={isOn}
         onChange={(value) => dispatch(remindersSwitched(value))}
       />
-      {permission && <Note {...PERMISSION_NOTES[permission]} />}
+      {permission in PERMISSION_NOTES && <Note {...PERMISSION_NOTES[permission]} />}
       <PermissionWarning isWanted={bells.length + requests.length > 0} />
     </>
   );

@@ -134,10 +134,11 @@ test('none is doubled however saves fail and the app is stopped', () => {
       const rig = await launchRig({ catalog });
       await rig.ringBells('t0', 't1');
       let isStopped = false;
+      let isDiskFull = false;
       rig.gate = ({ type }) => {
         const roll = type === 'read' ? undefined : dice.next().value;
-        if (roll < 3 && type === 'write') throw new Error('The disk is full.');
-        isStopped = roll === 3;
+        if (isDiskFull && type === 'write') throw new Error('The disk is full.');
+        isStopped = roll === 0;
         if (isStopped) rig.stop();
       };
       for (const { name, promo, ...values } of steps) {
@@ -145,7 +146,10 @@ test('none is doubled however saves fail and the app is stopped', () => {
           isStopped = false;
           await Object.assign(rig, { now: rig.now + (values.count % 8) * HOUR }).restart();
         }
-        await STEPS[name === 'reopenLater' ? 'restart' : name](rig, promo, values);
+        isDiskFull = dice.next().value < 5;
+        await STEPS[name](rig, promo, values);
+        // Off while that can be saved and on while it cannot, so that new reminders meet a full disk.
+        if (dice.next().value < 3) await rig.act(remindersSwitched(isDiskFull));
         expectNoneDoubled(rig);
       }
     }),

@@ -149,7 +149,11 @@ test('an unchecked venue still has Directions, and a failure says so', async ({ 
   await fan.goTo('Game Day');
   await expect(fan.heading('Venue details not yet verified')).toBeVisible();
   await fan.button('Directions').click();
-  expect(await fan.handOffs()).toEqual([expect.stringContaining('43.0451,-87.9172')]);
+  await fan.button(/^Look up parking nearby/).click();
+  expect(await fan.handOffs()).toEqual([
+    expect.stringContaining('daddr=43.0451,-87.9172'),
+    expect.stringMatching(/parking.*43.0451,-87.9172/),
+  ]);
 
   await page.evaluate(() => {
     window.open = () => {

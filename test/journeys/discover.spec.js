@@ -60,6 +60,14 @@ test('a slow reply to an old search is dropped', async ({ fan, page }) => {
   await expect.poll(() => slowRequest.failure()?.errorText).toBe('net::ERR_ABORTED');
 });
 
+test('a long group of results unfolds on request', async ({ fan }) => {
+  await fan.launch('discover');
+  await fan.field('Search').fill('chicago');
+  await expect(fan.button(/^Follow Chicago/)).toHaveCount(5);
+  await fan.button('Show all 8 teams').click();
+  await expect(fan.button(/^Follow Chicago/)).toHaveCount(8);
+});
+
 test('a venue and a city each open a page', async ({ fan }) => {
   await fan.launch('discover');
   await fan.field('Search').fill('green bay');

@@ -1,18 +1,29 @@
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import PageList from '../../../components/layout/PageList';
 import { useOpen, usePane } from '../../../components/layout/Pane';
 import LinkRow from '../../../components/LinkRow';
+import TextButton from '../../../components/TextButton';
 import { milesText, nearestFirst } from '../../../utils/distance';
-import { countText, dotted } from '../../../utils/text';
+import { dotted } from '../../../utils/text';
 import PromoRow from '../../promotions/components/PromoRow';
 import TeamRow from '../../teams/components/TeamRow';
 import { selectDiscover } from '../discoverSlice';
 import NearestFirstChip from './NearestFirstChip';
 
+// So that one long group does not push the others out of sight.
+const FIRST_ROWS = { Teams: 5, Promotions: 8 };
+
+const teamsText = ([first, ...others]) =>
+  others.length > 1
+    ? `${first} and ${others.length} other teams`
+    : [first, ...others].join(' and ');
+
 const SearchGroups = ({ found: { teams, promos, venues, cities }, empty }) => {
   const open = useOpen();
   const { detail } = usePane();
   const position = useSelector((state) => selectDiscover(state).position);
+  const [unfolded, setUnfolded] = useState([]);
   const isOpen = (screenName, id) => detail?.name === screenName && detail.params.id === id;
 
   const sections = [
@@ -52,11 +63,7 @@ const SearchGroups = ({ found: { teams, promos, venues, cities }, empty }) => {
         <LinkRow
           icon="city-variant-outline"
           title={name}
-          detail={
-            teamNames.length > 2
-              ? `${teamNames[0]} and ${countText(teamNames.length - 1, 'other team')}`
-              : teamNames.join(' and ')
-          }
+          detail={teamsText(teamNames)}
           isSelected={isOpen('City', name)}
           onPress={() => open('City', { id: name, teamIds })}
           {...place}
@@ -65,12 +72,20 @@ const SearchGroups = ({ found: { teams, promos, venues, cities }, empty }) => {
     },
   ];
 
-  return (
-    <PageList
-      sections={sections.map((section) => ({ ...section, key: section.title }))}
-      empty={empty}
-    />
-  );
+  const folded = (section) => {
+    const { title, data } = section;
+    const shown = unfolded.includes(title) ? data : data.slice(0, FIRST_ROWS[title]);
+    const showAll = shown.length < data.length && (
+      <TextButton
+        title={`Show all ${data.length}`}
+        label={`Show all ${data.length} ${title.toLowerCase()}`}
+        onPress={() => setUnfolded([...unfolded, title])}
+      />
+    );
+    return { control: showAll, ...section, key: title, data: shown };
+  };
+
+  return <PageList sections={sections.map(folded)} empty={empty} />;
 };
 
 export default SearchGroups;

@@ -4,37 +4,15 @@ import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
 import Page from '../../../components/layout/Page';
 import Wrap from '../../../components/layout/Wrap';
-import Note from '../../../components/Note';
 import Sheet from '../../../components/Sheet';
 import { useHandOff } from '../../../components/useHandOff';
 import { useDeviceZone } from '../../../services/ClockProvider';
 import { Radius, Space } from '../../../theme/theme';
 import { matchupText } from '../../../utils/teamText';
 import DirectionsButton from '../../venues/components/DirectionsButton';
-import ParkingCard from '../../venues/components/ParkingCard';
-import { hasParking } from '../../venues/venueRules';
+import Parking from '../../venues/components/Parking';
 import { planShareText } from '../gameText';
 import { useChecklistItems } from '../useChecklist';
-
-const ParkingSheet = ({ venue, onClose }) => {
-  const { findParkingNear } = useHandOff();
-  return (
-    <Sheet title={venue.name} onClose={onClose}>
-      <Page>
-        {hasParking(venue) ? (
-          <ParkingCard venue={venue} />
-        ) : (
-          <Note icon="parking" text="No parking is listed for this venue yet." />
-        )}
-        <Button
-          icon="map-search-outline"
-          title="Look up parking nearby"
-          onPress={() => findParkingNear(venue)}
-        />
-      </Page>
-    </Sheet>
-  );
-};
 
 const SharePlanButton = ({ trip }) => {
   const { shareText } = useHandOff();
@@ -62,7 +40,13 @@ const TripActions = ({ trip }) => {
         onPress={() => setShowsParking(true)}
       />
       <SharePlanButton trip={trip} />
-      {showsParking && <ParkingSheet venue={trip.venue} onClose={() => setShowsParking(false)} />}
+      {showsParking && (
+        <Sheet title={trip.venue.name} onClose={() => setShowsParking(false)}>
+          <Page>
+            <Parking venue={trip.venue} />
+          </Page>
+        </Sheet>
+      )}
     </Wrap>
   );
 };

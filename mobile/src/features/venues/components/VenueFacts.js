@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Columns from '../../../components/layout/Columns';
-import { hasParking } from '../venueRules';
 import InfoCard from './InfoCard';
-import ParkingCard from './ParkingCard';
+import Parking from './Parking';
 
 const TOPICS = [
   { field: 'bagPolicy', title: 'Bag policy', icon: 'bag-personal' },
@@ -23,7 +22,7 @@ const VenueFacts = ({ venue }) => (
         <InfoCard key={field} {...topic} block={venue[field]} style={styles.level} />
       ))}
     </Columns>
-    {hasParking(venue) && <ParkingCard venue={venue} />}
+    <Parking venue={venue} />
   </>
 );
 

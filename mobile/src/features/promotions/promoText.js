@@ -20,6 +20,8 @@ export const CATEGORY_LOOKS = {
   },
 };
 
+export const eligibilityText = (promo) => promo.eligibility ?? 'Eligibility not stated';
+
 /** The item, unless it only repeats the title, as it does when the team named none. */
 export const namedItem = (promo) => (promo.item === promo.title ? undefined : promo.item);
 

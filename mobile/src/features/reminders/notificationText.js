@@ -2,17 +2,13 @@ import { linkTo } from '../../utils/appLinks';
 import { whenText } from '../../utils/dateText';
 import { opponentText } from '../../utils/teamText';
 import { dotted, lines } from '../../utils/text';
-import { namedItem, SPECIAL_TICKET } from '../promotions/promoText';
+import { eligibilityText, namedItem, SPECIAL_TICKET } from '../promotions/promoText';
 
 // It gives the date, never "today", because a phone can deliver it late.
 export const promoNotificationText = (promo, deviceZone) => ({
   title: `${promo.team.name}: ${promo.title}`,
   body: lines(
-    dotted(
-      namedItem(promo),
-      promo.eligibility ?? 'Eligibility not stated',
-      promo.ticketPackage && SPECIAL_TICKET,
-    ),
+    dotted(namedItem(promo), eligibilityText(promo), promo.ticketPackage && SPECIAL_TICKET),
     dotted(whenText(promo, deviceZone), opponentText(promo)),
   ),
   link: linkTo('Promotion', promo.id),

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Columns from '../../../components/layout/Columns';
+import { eligibilityText } from '../promoText';
 
 const Fact = ({ label, children, ...props }) => (
   <Card accessible style={styles.fact}>
@@ -20,7 +21,7 @@ const PromoFacts = ({ promo }) => (
       {promo.item}
     </Fact>
     <Fact label="Who gets one" color={promo.eligibility ? 'text' : 'textMuted'}>
-      {promo.eligibility ?? 'Eligibility not stated'}
+      {eligibilityText(promo)}
     </Fact>
   </Columns>
 );

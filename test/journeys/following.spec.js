@@ -1,5 +1,6 @@
 import { CHICAGO } from '../support/chicago.js';
 import { expect, test } from '../support/journey.js';
+import { aPromotion } from '../support/records.js';
 
 test.use({ catalog: CHICAGO });
 
@@ -39,6 +40,18 @@ test('Home shows the next promo, the week, and the best of all teams', async ({ 
   await expect(fan.text('1 promo')).toBeVisible();
   await expect(fan.button(/^Retro Jersey Night/)).toContainText('Special ticket required');
   await expect(fan.text('Kids Day')).toBeHidden();
+});
+
+test('a crowded week folds, and can be narrowed to highlights', async ({ fan, server }) => {
+  const promotions = Array.from({ length: 19 }, (_, at) =>
+    aPromotion({ id: `extra-${at}`, title: 'Fireworks', date: '2027-01-15' }),
+  );
+  await server.publish({ promotions });
+  await fan.onboard('Chicago Bulls');
+  await expect(fan.button('Show all 20')).toBeVisible();
+  await fan.checkbox('Highlights').click();
+  await expect(fan.button(/^Fireworks|^Show all/)).toHaveCount(0);
+  await expect(fan.heading('Your week')).toBeVisible();
 });
 
 test('check 3: a removal can be undone for five seconds', async ({ fan, page }) => {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import Button from '../../../components/Button';
 import CardRow from '../../../components/CardRow';
+import Chip from '../../../components/Chip';
 import Icon from '../../../components/Icon';
 import PageList from '../../../components/layout/PageList';
 import { useSelectedId } from '../../../components/layout/Pane';
@@ -19,13 +20,22 @@ const FIRST_ROWS = 15;
 
 const HomeFeed = ({ next, week, best, sponsored }) => {
   const [showsAll, setShowsAll] = useState(false);
+  const [isNarrowed, setNarrowed] = useState(false);
   const selectedId = useSelectedId('Promotion', next?.id);
-  const rows = showsAll ? week : week.slice(0, FIRST_ROWS);
+
+  // In a week of a hundred promos, the giveaways would be lost among the fireworks.
+  const highlights = week.filter((promo) => promo.highlighted);
+  const canNarrow = week.length > FIRST_ROWS && highlights.length > 0;
+  const promos = canNarrow && isNarrowed ? highlights : week;
+  const rows = showsAll ? promos : promos.slice(0, FIRST_ROWS);
 
   const yourWeek = {
     key: 'week',
     title: 'Your week',
-    aside: countText(week.length, 'promo'),
+    aside: !canNarrow && countText(week.length, 'promo'),
+    control: canNarrow && (
+      <Chip title="Highlights" isOn={isNarrowed} onPress={() => setNarrowed(!isNarrowed)} />
+    ),
     data: rows,
     renderRow: (promo, place) => (
       <PromoRow promo={promo} isSelected={promo.id === selectedId} {...place} />
@@ -49,8 +59,8 @@ const HomeFeed = ({ next, week, best, sponsored }) => {
           <Note icon="calendar-blank-outline" text="No promos in the next 7 days." />
         </>
       )}
-      {rows.length < week.length && (
-        <Button title={`Show all ${week.length}`} onPress={() => setShowsAll(true)} />
+      {rows.length < promos.length && (
+        <Button title={`Show all ${promos.length}`} onPress={() => setShowsAll(true)} />
       )}
       {best.length > 0 && <BestThisWeek promos={best} selectedId={selectedId} />}
       {sponsored.map((card) => (

@@ -55,7 +55,7 @@ const TOURS = {
     await stop('reminder-settings', fan.heading('Reminder Settings'));
   },
 
-  'a parent': async (fan, stop) => {
+  'a parent': async (fan, stop, moveClockTo) => {
     const close = async () => {
       await fan.button('Close').click();
       await expect(fan.button('Close')).toBeHidden();
@@ -77,6 +77,8 @@ const TOURS = {
 
     await fan.goTo('Game Day');
     await stop('game-day', fan.checkbox('Plan parking'));
+    await moveClockTo('2027-01-14T23:40:00Z');
+    await stop('game-day-gates-open', fan.text('Gates are open'));
     await fan.button('Parking').click();
     await stop('parking', fan.button('Close'));
     await close();
@@ -108,13 +110,14 @@ const TOURS = {
 /** Declares a test for each tour, which calls `visit({ name, page, testInfo })` at each view. */
 export const eachView = (test, visit) => {
   for (const [title, walk] of Object.entries(TOURS)) {
-    test(title, ({ fan, page }, testInfo) => {
+    test(title, ({ fan, page, moveClockTo }, testInfo) => {
       test.slow();
-      return walk(fan, async (name, landmark) => {
+      const stop = async (name, landmark) => {
         await expect(landmark.first()).toBeVisible();
         await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
         await visit({ name, page, testInfo });
-      });
+      };
+      return walk(fan, stop, moveClockTo);
     });
   }
 };

@@ -1,10 +1,13 @@
-import { useRefreshState } from '../api/useRefresh';
+import { useIsOnline, useRefreshState } from '../api/useRefresh';
 import CatalogUnavailable from './CatalogUnavailable';
 import NotFound from './NotFound';
 import Skeleton from './Skeleton';
 
-const Absent = ({ skeleton }) =>
-  useRefreshState().isFetching ? <Skeleton parts={skeleton} /> : <CatalogUnavailable />;
+const Absent = ({ skeleton }) => {
+  const isOnline = useIsOnline();
+  const { isFetching } = useRefreshState();
+  return isOnline && isFetching ? <Skeleton parts={skeleton} /> : <CatalogUnavailable />;
+};
 
 /**
  * Draws `children(value)` from a useCatalog result, or the state that stands in for it. A screen

@@ -9,6 +9,7 @@ const bone = (width, height, borderRadius) => ({ width, height, borderRadius });
 const PARTS = {
   ticket: ({ width }) => [bone(width, 196, Radius.ticket)],
   countdown: ({ width }) => [bone(width, 258, Radius.ticket)],
+  panes: ({ width }) => Array(2).fill(bone((width - Space.md) / 2, 258, Radius.ticket)),
   banner: ({ width }) => [bone(width, 96, Radius.ticket)],
   controls: ({ width }) => [bone(width, 44, Radius.ticket)],
   heading: () => [bone(132, 28, Space.sm)],
@@ -28,7 +29,7 @@ const Skeleton = ({ parts }) => {
           {parts.map((part, line) => (
             <View key={line} style={styles.line}>
               {PARTS[part](room).map((shape, index) => (
-                <View key={index} style={{ ...shape, backgroundColor: Colors.card }} />
+                <View key={index} style={{ ...shape, backgroundColor: Colors.control }} />
               ))}
             </View>
           ))}

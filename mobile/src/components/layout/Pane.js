@@ -37,9 +37,18 @@ export const useGrid = () => {
   return { columns, itemWidth: Math.floor(room / columns - Space.md) };
 };
 
-export const PaneProvider = ({ width, gutter, goBack, detail, isDetail, isSheet, children }) => {
+export const PaneProvider = ({
+  width,
+  gutter,
+  isFullWidth,
+  goBack,
+  detail,
+  isDetail,
+  isSheet,
+  children,
+}) => {
   const layout = useLayout();
-  const margin = Math.max(gutter ?? layout.gutter, (width - READABLE_WIDTH) / 2);
+  const margin = Math.max(gutter ?? layout.gutter, isFullWidth ? 0 : (width - READABLE_WIDTH) / 2);
   const pane = useMemo(() => {
     const contentWidth = width - 2 * margin;
     return { width, contentWidth, margin, goBack, detail, isDetail, isSheet };

@@ -7,14 +7,14 @@ import { usePane } from './Pane';
 import { useLayout } from './useLayout';
 
 /** A screen's header, with its `actions`, over its content. */
-const Screen = ({ title, actions, isFullWidth, children }) => {
+const Screen = ({ title, actions, children }) => {
   const { margin, goBack, isDetail } = usePane();
-  const { isShort, hasLargeText, gutter } = useLayout();
+  const { isShort, hasLargeText } = useLayout();
   const [topLevel, inner] = hasLargeText ? ['heading', 'strong'] : ['screenTitle', 'heading'];
 
   return (
     <View style={styles.screen}>
-      <View style={{ paddingHorizontal: isFullWidth ? gutter : margin }}>
+      <View style={{ paddingHorizontal: margin }}>
         <View style={[styles.header, isShort && styles.shortHeader]}>
           <View style={styles.lead}>
             {goBack && <IconButton icon="arrow-left" label="Back" onPress={goBack} />}

@@ -2,9 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
 import { useLayout } from '../../../components/layout/useLayout';
-import Wrap from '../../../components/layout/Wrap';
-import Tag from '../../../components/Tag';
 import { useTicker } from '../../../services/ClockProvider';
 import { Colors, Radius, Space, TextStyles } from '../../../theme/theme';
 import { TIME_TBA } from '../../../utils/dateText';
@@ -32,6 +31,19 @@ const tilesFor = ({ phase, daysAway, toStart }) => {
   return [countTile('Day', days, 1), countTile('Hour', hours, 2), countTile('Minute', minutes, 2)];
 };
 
+const PhaseBar = ({ countdown }) => {
+  const isOpen = countdown.phase === 'gatesOpen';
+  const color = isOpen ? 'onGold' : 'gold';
+  return (
+    <View style={[styles.bar, isOpen && styles.open]}>
+      <Icon name={isOpen ? 'door-open' : 'calendar-star'} size={18} color={color} />
+      <AppText variant="strong" color={color} style={styles.barText}>
+        {phaseText(countdown)}
+      </AppText>
+    </View>
+  );
+};
+
 const Countdown = ({ game }) => {
   const digits = useLayout().isShort ? 'hero' : 'numeral';
   const countdown = countdownTo(game, useMinuteWhileShown());
@@ -50,7 +62,7 @@ const Countdown = ({ game }) => {
             <AppText
               variant={isWords ? 'hero' : digits}
               maxFontSizeMultiplier={1}
-              style={[styles.value, { lineHeight: TextStyles[digits].lineHeight }]}
+              style={{ lineHeight: TextStyles[digits].lineHeight }}
             >
               {value}
             </AppText>
@@ -60,21 +72,13 @@ const Countdown = ({ game }) => {
           </View>
         ))}
       </View>
-      {(phase === 'today' || phase === 'gatesOpen') && (
-        <Wrap>
-          <Tag
-            icon={phase === 'today' ? 'calendar-star' : 'door-open'}
-            color={phase === 'today' ? 'gold' : 'onGold'}
-            text={phaseText(countdown)}
-          />
-        </Wrap>
-      )}
+      {(phase === 'today' || phase === 'gatesOpen') && <PhaseBar countdown={countdown} />}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  countdown: { gap: Space.md },
+  countdown: { gap: Space.sm },
   tiles: { flexDirection: 'row', gap: Space.sm },
   tile: {
     flex: 1,
@@ -86,7 +90,17 @@ const styles = StyleSheet.create({
     backgroundColor: Colors.shade,
   },
   wide: { flex: 2 },
-  value: { fontVariant: ['tabular-nums'] },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: Space.sm,
+    padding: Space.sm,
+    borderRadius: Radius.control,
+    backgroundColor: Colors.shade,
+  },
+  open: { backgroundColor: Colors.gold },
+  barText: { flexShrink: 1 },
 });
 
 export default Countdown;

@@ -3,7 +3,7 @@ import Button from '../../../components/Button';
 import CatalogGate from '../../../components/CatalogGate';
 import EmptyState from '../../../components/EmptyState';
 import Page from '../../../components/layout/Page';
-import { useOpen } from '../../../components/layout/Pane';
+import { PaneProvider, useOpen, usePane } from '../../../components/layout/Pane';
 import Screen from '../../../components/layout/Screen';
 import { useLayout } from '../../../components/layout/useLayout';
 import ChoiceNotice from '../components/ChoiceNotice';
@@ -16,6 +16,8 @@ const SKELETON = ['countdown', 'controls', 'heading', 'row', 'row', 'row'];
 
 const GameDayScreen = () => {
   const open = useOpen();
+  const { width } = usePane();
+  const { hasTwoPanes } = useLayout();
   const result = useGameDay();
   const [isSwitching, setSwitching] = useState(false);
   const { trip, hasGames, isNext, setback } = result.value ?? {};
@@ -44,18 +46,19 @@ const GameDayScreen = () => {
   );
 
   return (
-    <Screen
-      title="Game Day"
-      isFullWidth={useLayout().hasTwoPanes}
-      actions={
-        hasGames && <Button icon="swap-horizontal" title="Switch game" onPress={startSwitching} />
-      }
-    >
-      <CatalogGate result={result} skeleton={SKELETON}>
-        {() => (trip ? <Trip key={gameKey(trip.game)} trip={trip} notice={notice} /> : noGame)}
-      </CatalogGate>
-      {isSwitching && <GameSwitcher shownGame={trip?.game} onClose={() => setSwitching(false)} />}
-    </Screen>
+    <PaneProvider width={width} isFullWidth={hasTwoPanes}>
+      <Screen
+        title="Game Day"
+        actions={
+          hasGames && <Button icon="swap-horizontal" title="Switch game" onPress={startSwitching} />
+        }
+      >
+        <CatalogGate result={result} skeleton={hasTwoPanes ? ['panes', 'panes'] : SKELETON}>
+          {() => (trip ? <Trip key={gameKey(trip.game)} trip={trip} notice={notice} /> : noGame)}
+        </CatalogGate>
+        {isSwitching && <GameSwitcher shownGame={trip?.game} onClose={() => setSwitching(false)} />}
+      </Screen>
+    </PaneProvider>
   );
 };
 

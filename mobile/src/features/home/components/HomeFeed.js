@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import Button from '../../../components/Button';
-import CardRow from '../../../components/CardRow';
 import Chip from '../../../components/Chip';
-import Icon from '../../../components/Icon';
+import EmptyState from '../../../components/EmptyState';
 import PageList from '../../../components/layout/PageList';
-import { useSelectedId } from '../../../components/layout/Pane';
+import { useOpen, useSelectedId } from '../../../components/layout/Pane';
 import Note from '../../../components/Note';
-import RowText from '../../../components/RowText';
 import SectionTitle from '../../../components/SectionTitle';
 import { countText } from '../../../utils/text';
 import PromoRow from '../../promotions/components/PromoRow';
@@ -19,6 +17,7 @@ import NextPromoCard from './NextPromoCard';
 const FIRST_ROWS = 15;
 
 const HomeFeed = ({ next, week, best, sponsored }) => {
+  const open = useOpen();
   const [showsAll, setShowsAll] = useState(false);
   const [isNarrowed, setNarrowed] = useState(false);
   const selectedId = useSelectedId('Promotion', next?.id);
@@ -45,10 +44,13 @@ const HomeFeed = ({ next, week, best, sponsored }) => {
   const header = next ? (
     <NextPromoCard promo={next} />
   ) : (
-    <CardRow isFirst isLast>
-      <Icon name="gift-outline" size={28} color="gold" />
-      <RowText title={NO_PROMOS} detail="Your teams' next promo will show here." />
-    </CardRow>
+    <EmptyState
+      icon="gift-outline"
+      title={NO_PROMOS}
+      message="Your teams' next promo will show here."
+    >
+      <Button title="Find more teams" onPress={() => open('Discover')} />
+    </EmptyState>
   );
 
   const footer = (

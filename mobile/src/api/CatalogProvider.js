@@ -6,7 +6,7 @@ import {
   QueryClientProvider,
   QueryObserver,
 } from '@tanstack/react-query';
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useLayoutEffect, useState } from 'react';
 import { onAppVisibility } from '../services/appActivity';
 import { useServices } from '../services/ServicesContext';
 
@@ -47,13 +47,17 @@ const CatalogProvider = ({ cache, children }) => {
   const [queryClient] = useState(
     () => new QueryClient({ defaultOptions: { queries: { retry: RETRIES } } }),
   );
+  const [isStarted, setStarted] = useState(false);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     onlineManager.setEventListener(network.subscribe);
     focusManager.setEventListener(onAppVisibility);
+    setStarted(true);
     return keepFresh(queryClient, cache, clock);
   }, [network, clock, queryClient, cache]);
 
+  // A screen drawn before the first refresh has begun would flash its failure message.
+  if (!isStarted) return null;
   return (
     <CacheContext value={cache}>
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>

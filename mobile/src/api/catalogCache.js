@@ -22,6 +22,8 @@ export const createCatalogCache = ({ catalogClient, cacheStorage, clock }) => {
   let state = { isOpen: false, isDamaged: false, edition: undefined, fetchedAt: undefined };
   // The `{ index, table }` on disk that the next delta builds on. On a full disk, `state` is newer.
   let stored;
+  // Only the next write waits for this, so a refresh is over as soon as its news shows.
+  let tidied;
 
   const update = (fields) => {
     state = { ...state, ...fields };
@@ -85,6 +87,7 @@ export const createCatalogCache = ({ catalogClient, cacheStorage, clock }) => {
   const fetchAndStore = async () => {
     const reply = await fetchReply();
     const fetchedAt = clock.now();
+    await tidied;
     try {
       const edition = await store(reply, fetchedAt);
       update({ edition, fetchedAt, isDamaged: state.isDamaged && !reply.full });
@@ -92,7 +95,7 @@ export const createCatalogCache = ({ catalogClient, cacheStorage, clock }) => {
       if (!(error instanceof UnreadablePiece)) throw error;
       update({ isDamaged: true });
     } finally {
-      if (hasNews(reply)) await tidy();
+      if (hasNews(reply)) tidied = tidy();
     }
     return state.isDamaged && !reply.full ? fetchAndStore() : reply.asOf;
   };

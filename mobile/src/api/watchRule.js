@@ -1,4 +1,4 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
+import { keepUnchanged } from './keepUnchanged';
 
 /**
  * Keeps a rule's result current as the catalog and the minute change, as a store that React can
@@ -26,7 +26,7 @@ export const watchRule = ({ cache, ticker, rule, latest }) => {
     const state = cache.getState();
     const minute = ticker.minute();
     if (inputs?.state !== state || inputs.minute !== minute) {
-      latest.current = replaceEqualDeep(latest.current, evaluate(minute));
+      latest.current = keepUnchanged(latest.current, evaluate(minute));
       inputs = { state, minute };
     }
     return latest.current;

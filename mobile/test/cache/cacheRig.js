@@ -1,7 +1,11 @@
+import { setImmediate } from 'node:timers/promises';
 import { createCatalogCache } from '../../src/api/catalogCache';
 import { NOW, SMALL_CATALOG } from '../support/smallCatalog';
 import { createTestFeed } from '../support/testFeed';
 import { createTestStorage } from '../support/testStorage';
+
+/** Lets the clearing of old pieces, which follows a refresh, finish. */
+export const swept = () => setImmediate();
 
 /** A disk, a server and two clocks, any of which a test may replace. `launch()` opens the cache. */
 export const createCacheRig = (catalog = SMALL_CATALOG) => {
@@ -18,7 +22,7 @@ export const createCacheRig = (catalog = SMALL_CATALOG) => {
       }),
     launchAndRefresh: async (disk) => {
       const cache = rig.launch(disk);
-      await cache.refresh();
+      await cache.refresh().then(swept);
       return cache;
     },
     /** Whether each request so far was for everything or for changes. */

@@ -20,7 +20,7 @@ import {
 import { indexById } from '../../src/utils/lists';
 import { everyView } from '../support/everyView';
 import { NOW } from '../support/smallCatalog';
-import { createCacheRig } from './cacheRig';
+import { createCacheRig, swept } from './cacheRig';
 
 const IDS = ['__proto__', 'a/b', '🏀', 'constructor', 'table', 'a/b@c.0'];
 const TEAM_IDS = IDS.slice(0, 3);
@@ -99,9 +99,9 @@ test('any run of deltas leaves every view as a full fetch would, in memory and o
       publish(rig.feed, change);
       if (phone === 'restarts') cache = rig.launch();
       else await cache.read(views);
-      if (phone !== 'is off') await cache.refresh();
+      if (phone !== 'is off') await cache.refresh().then(swept);
     }
-    await cache.refresh();
+    await cache.refresh().then(swept);
     expect(rig.requests().lastIndexOf('full')).toBe(0);
 
     const freshDisk = new Map();

@@ -2,7 +2,7 @@ import { DAY } from '@firstfans/contract';
 import { everyView } from '../support/everyView';
 import { SMALL_CATALOG } from '../support/smallCatalog';
 import { failing } from '../support/testStorage';
-import { createCacheRig, titleOf } from './cacheRig';
+import { createCacheRig, swept, titleOf } from './cacheRig';
 
 const views = everyView(SMALL_CATALOG);
 const title = titleOf('bobblehead');
@@ -77,6 +77,7 @@ describe('on a full disk', () => {
     rig.feed.edit('promotions', 'bobblehead', { title: 'Renamed' });
     await cache.refresh();
     expect(await cache.read(title)).toBe('Renamed');
+    await swept();
     expect(rig.disk).toEqual(before);
 
     room = Infinity;

@@ -98,10 +98,13 @@ const liveUntilStopped = async (phone, { replies, made }, { failureRates, random
     }
     await syncDevice();
   };
-  const refresh = ({ cache, syncDevice }) => cache.refresh().then(syncDevice);
+  const refresh = ({ cache, syncDevice }) => cache.refresh().then(cache.refresh).then(syncDevice);
   const wake = () => refreshInBackground(services).catch(wake);
   await Promise.race([stopped, Promise.all([wake(), launch().then(refresh), launch().then(edit)])]);
-  return life;
+  const { wasStopped } = life;
+  // Whatever the process still has under way dies with it.
+  life.wasStopped = true;
+  return { ...life, wasStopped };
 };
 
 const stopAndRelaunch = async (prepared, { isCorrupt, failureRates = {} }, seed, stopAt) => {

@@ -20,36 +20,46 @@ const perPiece = (derive) => {
   };
 };
 
-/**
- * The catalog as rules and screens see it. Games and promos come resolved (see the contract) and in
- * date order, and each stays the same object until the catalog changes.
- */
-export const createIndexedCatalog = ({ directory, pieceNamed, pieceNames }) => {
+// Editions with the same directory share this, so a small change leaves other pieces' work standing.
+const indexDirectory = perPiece((directory) => {
   const teams = indexById(directory.teams ?? []);
   const venues = indexById(directory.venues ?? []);
+  return {
+    teams,
+    venues,
+    // By id, as the order in which they arrived differs from phone to phone.
+    sponsoredCards: [...(directory.sponsoredCards ?? [])].sort(compareIds),
+    gamesIn: perPiece(({ games = [] }) =>
+      games.flatMap((game) => resolveGame(game, { teams, venues }) ?? []).sort(compareGames),
+    ),
+    resolvePromos: perPiece(({ games, promotions = [] }) => {
+      const linked = indexById(games ?? promotions.flatMap(({ game }) => game ?? []));
+      return promotions
+        .flatMap((promotion) => resolvePromotion(promotion, { teams, venues, games: linked }) ?? [])
+        .sort(comparePromos);
+    }),
+  };
+});
+
+const teamsByName = perPiece(({ teams = [] }) =>
+  [...teams].sort(
+    (a, b) => compareText(a.name.toLowerCase(), b.name.toLowerCase()) || compareIds(a, b),
+  ),
+);
+
+/**
+ * The catalog as rules and screens see it. Games and promos come resolved (see the contract) and in
+ * date order, and each stays the same object until its piece or the directory changes.
+ */
+export const createIndexedCatalog = ({ directory, pieceNamed, pieceNames }) => {
+  const { teams, venues, sponsoredCards, gamesIn, resolvePromos } = indexDirectory(directory);
   const seenPromos = new Map();
 
-  const promosIn = perPiece(({ games, promotions = [] }) => {
-    const linked = indexById(games ?? promotions.flatMap(({ game }) => game ?? []));
-    const promos = promotions
-      .flatMap((promotion) => resolvePromotion(promotion, { teams, venues, games: linked }) ?? [])
-      .sort(comparePromos);
+  const promosIn = perPiece((piece) => {
+    const promos = resolvePromos(piece);
     promos.forEach((promo) => seenPromos.set(promo.id, promo));
     return promos;
   });
-
-  const gamesIn = perPiece(({ games = [] }) =>
-    games.flatMap((game) => resolveGame(game, { teams, venues }) ?? []).sort(compareGames),
-  );
-
-  const teamsByName = perPiece(() =>
-    [...teams.values()].sort(
-      (a, b) => compareText(a.name.toLowerCase(), b.name.toLowerCase()) || compareIds(a, b),
-    ),
-  );
-
-  // By id, as the order in which they arrived differs from phone to phone.
-  const sponsoredCards = [...(directory.sponsoredCards ?? [])].sort(compareIds);
 
   const promosOf = (teamId) => promosIn(pieceNamed(teamPiece(teamId)));
 

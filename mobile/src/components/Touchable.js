@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import { TOUCH_TARGET } from '../theme/theme';
 
 /** Tells a screen reader that this is the one open in the detail pane. */
@@ -8,7 +8,8 @@ export const selectionProps = (isSelected) =>
 /** Every control: thumb-sized, with a role, and dimmed while pressed. */
 const Touchable = ({ role = 'button', label, style, disabled, ...props }) => (
   <Pressable
-    role={role}
+    // VoiceOver has no "tab", and would not announce one as a control.
+    role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
     aria-label={label}
     disabled={disabled}
     style={({ pressed }) => [

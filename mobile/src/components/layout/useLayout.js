@@ -1,9 +1,11 @@
 import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layoutFor } from '../../theme/layout';
 
 export const useLayout = () => {
-  const window = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  // After a background launch, the window's own dimensions miss an iPad's split-view resizes.
+  const { width, height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  return { ...layoutFor(window, insets), insets, fontScale: window.fontScale };
+  return { ...layoutFor({ width, height, fontScale }, insets), insets, fontScale };
 };

@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Button from '../../../components/Button';
+import { usePane } from '../../../components/layout/Pane';
+import { useLayout } from '../../../components/layout/useLayout';
 import Wrap from '../../../components/layout/Wrap';
 import { useHandOff } from '../../../components/useHandOff';
 import { useServices } from '../../../services/ServicesContext';
@@ -7,9 +9,14 @@ import RemindMeButton from '../../reminders/components/RemindMeButton';
 import ReminderStatus from '../../reminders/components/ReminderStatus';
 import { promoShareText } from '../promoText';
 
+const ONE_ROW_FROM = 316;
+
 const PromoActions = ({ promo }) => {
   const { clock } = useServices();
   const { openLink, shareText } = useHandOff();
+  const isOneRow = usePane().contentWidth >= ONE_ROW_FROM * useLayout().fontScale;
+  // On a phone, a row whose children stretch takes the whole width.
+  const secondary = !isOneRow && styles.stretched;
   const share = () =>
     shareText({
       title: promo.title,
@@ -20,14 +27,14 @@ const PromoActions = ({ promo }) => {
     <>
       <Wrap>
         <RemindMeButton promo={promo} style={styles.main} />
-        <Wrap style={styles.secondary}>
+        <Wrap style={secondary}>
           <Button
             title="Open"
             accessibilityHint="Opens the team's announcement"
-            style={styles.secondary}
+            style={secondary}
             onPress={() => openLink(promo.sourceUrl)}
           />
-          <Button title="Share" style={styles.secondary} onPress={share} />
+          <Button title="Share" style={secondary} onPress={share} />
         </Wrap>
       </Wrap>
       <ReminderStatus promo={promo} />
@@ -38,7 +45,7 @@ const PromoActions = ({ promo }) => {
 const styles = StyleSheet.create({
   // A set width, so that Open and Share stay put when its title changes.
   main: { flexGrow: 100, minWidth: 150 },
-  secondary: { flexGrow: 1 },
+  stretched: { flexGrow: 1 },
 });
 
 export default PromoActions;

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   wallpaper: { alignItems: 'center', paddingVertical: Space.lg, backgroundColor: Colors.floating },
   widget: { borderRadius: Radius.ticket, backgroundColor: Colors.card },
   footer: { gap: Space.md, padding: Space.lg },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
+  words: { flexGrow: 1, flexBasis: 220 },
 });
 
 export default WidgetOffer;

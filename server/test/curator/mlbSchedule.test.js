@@ -130,3 +130,24 @@ test('a game of two unknown teams is skipped, and a broken listing is refused', 
     /gamePk 1: gameDate must be an instant.*game 2: /s,
   );
 });
+
+test('an older reply undoes no postponement, move or result', async () => {
+  const first = reply(listing({ promotions: [OFFERS[0]] }));
+  const promotions = [{ ...OFFERS[0], distribution: 'All Fans' }];
+  for (const later of [POSTPONED, MAKE_UP, listing({ status: { detailedState: 'Final' } })]) {
+    const catalog = await catalogWith(first, reply({ ...later, promotions }));
+    assert.match(await catalog.importJson(first), /out of date.*\nNothing changed/);
+  }
+});
+
+test('a postponed game with no start stays on its own day until it is made up', async () => {
+  const postponed = listing({
+    gameDate: '2027-05-07T07:33:00Z',
+    officialDate: '2027-05-08',
+    status: { detailedState: 'Postponed', startTimeTBD: true },
+  });
+  assert.deepEqual(await homeGamesFrom(reply(postponed)), [['2027-05-07', undefined, 'postponed']]);
+  assert.deepEqual(await homeGamesFrom(reply(postponed), reply(MAKE_UP)), [
+    ['2027-05-08', '2027-05-08T18:20:00.000Z', 'scheduled'],
+  ]);
+});

@@ -1,4 +1,4 @@
-import { compareText, KINDS, RECORD_SHAPES, recordProblem, toIso } from '@firstfans/contract';
+import { compareText, KINDS, RECORD_SHAPES, toIso } from '@firstfans/contract';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { Refusal } from '../Refusal.js';
@@ -19,14 +19,17 @@ const inUtc = (value) => {
   return isValid(instant) ? toIso(instant) : value;
 };
 
-/** Leaves out nulls, writes instants one way, and refuses a field that would be lost. */
+const isEmpty = (value) => (typeof value === 'string' ? value.trim() : value).length === 0;
+
+/** Leaves out what is absent, writes instants one way, and refuses a field that would be lost. */
 const tidy = (type, value) => {
+  if (typeof value === 'string') return value.toWellFormed();
   if (type.item && Array.isArray(value)) return value.map((item) => tidy(type.item, item));
   if (!type.fields || !type.accepts(value)) return value;
   const tidied = {};
   for (const [field, inner] of Object.entries(value)) {
     if (!Object.hasOwn(type.fields, field)) throw new Refusal(`${quote(field)} is not a field.`);
-    if (inner === null) continue;
+    if (inner === null || (type.fields[field].optional && isEmpty(inner))) continue;
     tidied[field] = INSTANT_FIELDS.includes(field) ? inUtc(inner) : tidy(type.fields[field], inner);
   }
   return tidied;
@@ -38,9 +41,9 @@ const isTextList = (value) =>
 const readRecords = (json, kind, { file }, findings) => {
   const listed = json[kind].map((raw, at) => ({ origin: { file, place: `${kind}[${at}]` }, raw }));
   return findings.tryEach(listed, ({ origin, raw }) => {
+    if (!RECORD_SHAPES[kind].accepts(raw)) throw new Refusal('the record must be an object.');
     const values = tidy(RECORD_SHAPES[kind], raw);
-    const problem = recordProblem(kind, values);
-    if (problem) throw new Refusal(`${problem}.`);
+    if (values.id === undefined) throw new Refusal('id is missing.');
     const kept = json.identities?.[kind] ?? {};
     const identities = Object.hasOwn(kept, values.id) ? kept[values.id] : [];
     if (!isTextList(identities)) throw new Refusal('its identities must be a list of text.');
@@ -50,7 +53,7 @@ const readRecords = (json, kind, { file }, findings) => {
 
 export const isCatalogJson = (json) => KINDS.some((kind) => json?.[kind] !== undefined);
 
-/** A backup, a saved /catalog reply or some kinds of either, as batches of whole records. */
+/** A backup, a saved /catalog reply or some kinds of either, as batches of records. */
 export const readCatalogJson = (json, origin, findings) => {
   if (json.backupVersion > BACKUP_VERSION) {
     throw new Refusal('is a backup from a later release. Update FirstFans to load it.');

@@ -10,7 +10,9 @@ const PROVIDER = 'mlb';
 
 const text = string()
   .transform((value, raw) =>
-    raw === null || /^\s*(undefined|null)?\s*$/.test(value) ? undefined : value,
+    raw === null || /^\s*(undefined|null)?\s*$/.test(value)
+      ? undefined
+      : (value.toWellFormed?.() ?? value),
   )
   .trim();
 const checked = (accepts, expected) =>
@@ -91,12 +93,11 @@ const referenceTo = ({ id, name }) => ({ provider: PROVIDER, id: String(id), nam
 
 const whenOf = (game) => {
   if (game.resumeDate) return { time: { instant: toIso(game.resumeDate) } };
-  if (game.status.startTimeTBD) {
-    const day = game.resumedFrom ? game.gameDate.slice(0, 10) : game.officialDate;
-    return { date: { day }, time: null };
-  }
   // A resumed game's official day is the day it began, and a postponed one's may be its make-up's.
   const date = game.resumedFrom || isPostponed(game) ? undefined : { day: game.officialDate };
+  if (game.status.startTimeTBD) {
+    return { date: date ?? { day: game.gameDate.slice(0, 10) }, time: null };
+  }
   return { date, time: { instant: toIso(game.gameDate) } };
 };
 

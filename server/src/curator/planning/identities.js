@@ -17,7 +17,14 @@ export const tagged = (tag, value) => `${tag} ${value}`;
 export const valuesTagged = (tag, identities) =>
   identities.filter((text) => text.startsWith(`${tag} `)).map((text) => text.slice(tag.length + 1));
 
-export const titleKey = (title) => foldText(title).replaceAll(' ', '') || title;
+// "$1.50 Beer" is not "$150 Beer", nor is "🌭 Night" "🍺 Night".
+const TELLING_MARKS = /(?<=\d)[./](?=\d)|\p{Emoji_Presentation}/gu;
+
+const spellOut = (mark) => `u${mark.codePointAt(0)}`;
+
+/** What two spellings of one title share: all but case, spaces and punctuation. */
+export const titleKey = (title) =>
+  foldText(title.replace(TELLING_MARKS, spellOut)).replaceAll(' ', '') || title;
 
 export const writeForm = ({ date, startUtc = '', title = '' }) =>
   `${date}|${startUtc}|${title && titleKey(title)}`;

@@ -1,4 +1,5 @@
 // An import never deletes. It lists what a file might have been expected to hold, and did not.
+// A correction that names no team is not expected to hold anything else.
 import {
   compareGames,
   comparePromos,
@@ -23,7 +24,8 @@ const sidesCoveredBy = (rows) => {
 };
 
 export const gamesLeftOut = (rows, draft, now) => {
-  const files = [...groupBy(rows, ({ origin }) => origin.file).values()];
+  const naming = rows.filter(({ values }) => values.home);
+  const files = [...groupBy(naming, ({ origin }) => origin.file).values()];
   const covered = new Set(files.flatMap(sidesCoveredBy));
   const listed = new Set(rows.map(({ fixtureId }) => fixtureId));
   const unlisted = [...draft.games.values()].filter(
@@ -37,7 +39,7 @@ export const gamesLeftOut = (rows, draft, now) => {
 };
 
 export const promotionsLeftOut = (rows, draft, now) => {
-  const teamIds = new Set(rows.map(({ teamId }) => teamId));
+  const teamIds = new Set(rows.filter(({ values }) => values.team).map(({ teamId }) => teamId));
   const listed = new Set(rows.map(({ id }) => id));
   return [...draft.stored.promotions.values()]
     .filter(({ id, teamId }) => teamIds.has(teamId) && !listed.has(id))

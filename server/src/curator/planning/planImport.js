@@ -69,11 +69,11 @@ const planGames = ({ records, rows }, context) => {
   return applied;
 };
 
-const planPromotions = ({ records, rows }, gamesContext) => {
+const planPromotions = ({ records, rows }, gameRows, gamesContext) => {
   const context = { ...gamesContext, homeGamesOf: indexHomeGames(gamesContext.draft.games) };
   followGames(context);
   planPromotionRecords(records, context);
-  const applied = planPromotionRows(attachFeedGames(rows, context), context);
+  const applied = planPromotionRows(attachFeedGames(rows, gameRows, context), context);
   settleStatuses(context);
   return applied;
 };
@@ -94,7 +94,7 @@ export const planImport = ({ contents, source, findings }, stored, stamp) => {
     findVenue: createVenueFinder(draft.venues),
   };
   const gameRows = planGames(inputOf('games'), context);
-  const promotionRows = planPromotions(inputOf('promotions'), context);
+  const promotionRows = planPromotions(inputOf('promotions'), gameRows, context);
 
   refuseIfProblems(findings);
   const leftOut = {

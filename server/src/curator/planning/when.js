@@ -16,7 +16,7 @@ const LONGEST_DELAY_PAST_MIDNIGHT = 3 * HOUR;
 const zoneMeant = (name, venueZone) =>
   !name || (name === 'mst' && venueZone === ARIZONA) ? venueZone : US_ZONES[name[0]];
 
-const dayOf = (iso, zone) => venueDay(Date.parse(iso), zone);
+export const dayOf = (iso, zone) => venueDay(Date.parse(iso), zone);
 
 export const clockOf = (iso, zone) => iso && venueClock(Date.parse(iso), zone);
 

@@ -20,6 +20,10 @@ const show = (field, record, records) => {
 const describeDifferences = (before, after, draft) =>
   Object.keys({ ...before, ...after })
     .filter((field) => field !== 'updatedAt' && !isDeepStrictEqual(before[field], after[field]))
+    .filter(
+      (field) =>
+        !TIME_LABELS[field] || show(field, before, draft.stored) !== show(field, after, draft),
+    )
     .map((field) =>
       typeof (before[field] ?? after[field]) === 'object'
         ? field

@@ -15,6 +15,7 @@ import {
   readExternalRefs,
   readFlag,
   readList,
+  readOpponent,
   squash,
 } from '../values/words.js';
 
@@ -41,7 +42,7 @@ const readCategory = choiceOf(CATEGORIES, {
   food_drink: 'food, drink, drinks, food and drinks',
 });
 const readGameStatus = choiceOf(GAME_STATUSES, {
-  postponed: 'ppd',
+  postponed: 'ppd, rained out, rainout',
   final: 'played, completed',
   cancelled: CANCELLED,
 });
@@ -92,7 +93,7 @@ export const SHEET_KINDS = {
       eligibility: clearable('eligibility, eligible, who, who gets one, distribution'),
       highlighted: column('highlighted, highlight, featured', readFlag),
       ticketPackage: column('ticket package, special ticket, ticket offer', readFlag),
-      opponent: clearable('opponent, opp, vs, away team, away, visitor'),
+      opponent: clearable('opponent, opp, vs, away team, away, visitor', readOpponent),
       status: column('status, promo status', readPromotionStatus),
       sourceUrl,
     },

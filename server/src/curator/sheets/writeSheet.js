@@ -5,7 +5,7 @@ import { TAGS, valuesTagged } from '../planning/identities.js';
 import { createNamer } from '../planning/names.js';
 import { followsTitle } from '../planning/promotions/details.js';
 import { zoneOf } from '../planning/references.js';
-import { clockOf } from '../planning/when.js';
+import { clockOf, dayOf } from '../planning/when.js';
 import { writeClock } from '../values/times.js';
 import { writeExternalRefs, writeList } from '../values/words.js';
 import { protectApostrophe } from './formulas.js';
@@ -16,8 +16,17 @@ const sorted = (records) => {
   return [...records.values()].sort((a, b) => compareText(keyOf(a), keyOf(b)));
 };
 
-const timeCell = (instant, record, stored) =>
-  instant && writeClock(clockOf(instant, zoneOf(record, stored)));
+// A time on the other side of midnight needs its day, or it would come back a day out.
+const timeCell = (instant, record, stored) => {
+  if (!instant) return undefined;
+  const zone = zoneOf(record, stored);
+  const [day, clock] = [dayOf(instant, zone), writeClock(clockOf(instant, zone))];
+  return day === record.date ? clock : `${day} ${clock}`;
+};
+
+// Left empty while it is on, so that an old export cannot revive what was called off since.
+const statusCell = ({ status }) =>
+  ['scheduled', 'announced', 'changed'].includes(status) ? undefined : status;
 
 const withListCells = (record) => ({
   ...record,
@@ -45,6 +54,7 @@ const gameRows = (stored, nameOf) =>
       time: timeCell(game.startUtc, game, stored),
       gates: timeCell(game.gatesOpenUtc, game, stored),
       venue: nameOf('venues', game.venueId),
+      status: statusCell(game),
     };
   });
 
@@ -64,6 +74,7 @@ const promotionRows = (stored, nameOf) =>
       time: timeCell(promotion.startUtc, promotion, stored),
       item: unlessFromTitle('item'),
       eligibility: unlessFromTitle('eligibility'),
+      status: statusCell(promotion),
     };
   });
 

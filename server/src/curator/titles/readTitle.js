@@ -6,14 +6,13 @@ import {
   DISH,
   FOOD_OFFER,
   GIVEAWAY,
-  KEEPSAKE,
   NOT_HANDED_OUT,
   SPECIAL_TICKET,
+  THINGS,
   TOP,
   WORN_AT_THE_GAME,
 } from './vocabulary.js';
 
-const THINGS = [BOBBLEHEAD, TOP, KEEPSAKE];
 const SPONSOR =
   /\b((presented|sponsored|powered|provided|brought to you|pres\.) by|courtesy of|benefitt?ing)\b.*?(?= [-–—] | with | featuring |[:(!]|$)/gi;
 // "Giveaway Saturday: Dog Leash" says the same as "Dog Leash Giveaway".
@@ -66,8 +65,7 @@ const itemIn = (phrase) => {
   return words.replace(OCCASION, '');
 };
 
-/** What a title says about its promotion. A title that names no item is its own item. */
-export const readTitle = (title) => {
+const dissect = (title) => {
   const plain = title.replace(/\s+/g, ' ');
   const eligibility = findEligibility(plain);
   const phrases = phrasesOf(eligibility ? plain.replace(eligibility, '') : plain);
@@ -77,22 +75,18 @@ export const readTitle = (title) => {
   const gift = [...THINGS, GIVEAWAY]
     .flatMap((sign) => offered.filter((phrase) => sign.test(phrase)))
     .find(itemIn);
+  return { plain, eligibility, phrases, gift };
+};
+
+export const namesAnItem = (title) => Boolean(dissect(title).gift);
+
+/** What a title says about its promotion. A title that names no item is its own item. */
+export const readTitle = (title) => {
+  const { plain, eligibility, phrases, gift } = dissect(title);
   return {
     category: categoryOf(phrases, gift),
     item: gift ? itemIn(gift) : title,
     eligibility: eligibility?.replace(/^./, (letter) => letter.toUpperCase()),
     ticketPackage: SPECIAL_TICKET.test(plain) || undefined,
   };
-};
-
-const thingIn = (item) =>
-  THINGS.map((thing) => thing.exec(item)?.[1].toLowerCase())
-    .find(Boolean)
-    ?.replace(BOBBLEHEAD, 'bobblehead')
-    .replace(/^(t-?shirt|tee)$/, 'shirt');
-
-/** True for a cap and a scarf, and false for two spellings of one item. */
-export const areDifferentThings = (first, second) => {
-  const [before, after] = [first, second].map(thingIn);
-  return Boolean(before && after) && before !== after && !second.toLowerCase().includes(before);
 };

@@ -11,11 +11,13 @@ export const TOP = anyOf(`
   (?<!par-)tee(?![ -](?:ball|time|off|it)), shirsey, shersey, hoodie, hoody, sweatshirt, crewneck,
   pullover, tank top, quarter[ -]zip, polo(?= give), sweater(?= (?:give|vest)), jacket(?= give)`);
 
-export const KEEPSAKE = anyOf(`
+const KEEPSAKE = anyOf(`
   hat, cap, beanie, visor, helmet, scarf, towel, blanket, bag, tote, backpack, fanny pack, poster,
   magnet, pennant, calendar, mug, tumbler, pint glass, bottle, koozie, sunglasses, figurine, gnome,
   plush, card set, trading card, baseball card, replica ring, championship ring, pin, keychain,
   lunch ?box, umbrella, ornament, apron, jacket, team photo, mini bat`);
+
+export const THINGS = [BOBBLEHEAD, TOP, KEEPSAKE];
 
 /** The thing is sold, worn by players or brought by fans, so nobody is handed one. */
 export const NOT_HANDED_OUT = anyOf(`

@@ -27,6 +27,9 @@ export const readFlag = (text) => {
 /** Optional text, where people write a stand-in for "nothing". */
 export const readDetail = (text) => (/^(n\/a|tb[ad]|[-–—])$/i.test(text) ? null : text);
 
+/** The app puts its own "vs" before an opponent. */
+export const readOpponent = (text) => readDetail(text.replace(/^vs?\.?\s+/i, ''));
+
 /** An id or a section, which a spreadsheet may have taken for a number. */
 export const readCode = (text) => {
   if (/^\d([.,]\d+)?e\+\d+$/i.test(text)) {

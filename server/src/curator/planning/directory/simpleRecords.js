@@ -12,10 +12,12 @@ const SAME_PLACE_DEGREES = 0.02;
 const fits = (given, stored) => !given || foldText(given) === foldText(stored);
 
 const applyRecords = (kind, { records, rows }, { draft, findings }, rules) => {
-  const { nameField = 'name', defaults, isSame, complete = (record) => record } = rules;
+  const { nameField = 'name', defaults = {}, isSame, complete = (record) => record } = rules;
   const merge = createRepeatMerger();
   findings.tryEach(records, ({ origin, values }) => {
-    draft.put(kind, complete(merge(values.id, origin, values)));
+    const current = draft[kind].get(values.id) ?? defaults;
+    const lists = Object.fromEntries(Object.keys(defaults).map((field) => [field, current[field]]));
+    draft.put(kind, complete({ ...lists, ...merge(values.id, origin, values) }));
   });
   if (rows.length === 0) return;
 
@@ -49,7 +51,7 @@ export const planVenues = (input, context) =>
     isSame: (row, venue) =>
       fits(row.city, venue.city) ||
       Math.hypot(row.lat - venue.lat, row.lng - venue.lng) < SAME_PLACE_DEGREES,
-    complete: withChecked,
+    complete: (venue) => ('checked' in venue ? venue : withChecked(venue)),
   });
 
 export const planTeams = (input, context) => {
@@ -59,7 +61,6 @@ export const planTeams = (input, context) => {
     isSame: (row, team) =>
       fits(row.sport, team.sport) && (fits(row.city, team.city) || fits(row.league, team.league)),
     complete: ({ venue, ...team }) => {
-      if (!venue && !team.venueId) throw new Refusal('venue is missing.');
       const isLikely = ({ id, city }) =>
         team.venueId ? id === team.venueId : fits(team.city, city);
       return venue ? { ...team, venueId: findVenue(venue, isLikely).id } : team;

@@ -9,12 +9,14 @@ import { skipOutdated } from '../outdated.js';
 import { createRepeatMerger } from '../repeats.js';
 import { createFixtureIndex } from './fixtureIndex.js';
 import { resolveSchedule, resolveTeams } from './resolveGameRow.js';
+import { matchUnknownOpponents } from './unknownOpponents.js';
 
 const withTeams = (row, sides, context) => {
   const teams = resolveTeams(row.values, sides, context);
   const unknown = teams.filter(({ id }) => !id);
   if (unknown.length === 2 && !row.feed) throw refuseUnknown('team', teams[0].name);
-  for (const { name } of unknown) {
+  const isNews = ({ name }) => name !== sides[0]?.opponent;
+  for (const { name } of unknown.filter(isNews)) {
     context.findings.notices.add(
       row.origin,
       `${quote(name)} is not a known team, so it gets no game.`,
@@ -45,15 +47,26 @@ const putSides = (fixtureId, teams, schedule, { draft, fixtures }) => {
   fixtures.sidesById.set(fixtureId, sides);
 };
 
+/** Whether a feed lists a game as it was before it was called off, moved or played. */
+const isOldListing = ({ date, startUtc, status }, [side], draft) => {
+  if (!side) return false;
+  if (status === 'postponed') return side.date > date;
+  if (status !== 'scheduled') return false;
+  const former = draft.formerForms('games', side.id).filter((form) => form.date === date);
+  if (side.date !== date) return former.length > 0;
+  return (
+    side.status !== 'scheduled' && [side, ...former].some((form) => form.startUtc === startUtc)
+  );
+};
+
 const applyRow = (row, fixtureId, context) => {
   const { origin, values, teams, feed, match } = row;
   const sides = context.fixtures.sidesById.get(fixtureId) ?? [];
-  const schedule = resolveSchedule(values, teams, sides, context);
-  // A feed goes on listing a game as postponed on its first day after the make-up is set.
-  const isSuperseded = feed && values.status === 'postponed' && sides[0]?.date > schedule.date;
-  if (match?.isOutdated || isSuperseded) {
+  const schedule = !match?.isOutdated && resolveSchedule(values, teams, sides, context);
+  const applied = { origin, values, teams, fixtureId };
+  if (!schedule || (feed && isOldListing(schedule, sides, context.draft))) {
     skipOutdated(context, origin, 'games', sides[0]);
-    return { origin, teams, fixtureId };
+    return { ...applied, isOutdated: true };
   }
   context.merge(fixtureId, origin, {
     home: teams[0].name,
@@ -65,7 +78,7 @@ const applyRow = (row, fixtureId, context) => {
     status: values.status,
   });
   putSides(fixtureId, teams, schedule, context);
-  return { origin, teams, fixtureId };
+  return applied;
 };
 
 const applyRowsWithIds = (rows, context) => {
@@ -114,9 +127,10 @@ const applyRowsWithoutIds = (rows, context) => {
       );
     }
     if (!startUtc) untimed.add(`${row.origin.file}|${key}`);
-    return { ...row, key, startUtc };
+    return { ...row, key, date, startUtc };
   });
-  return findings.tryEach(matchRows(resolved, fixtures.candidates()), (row) => {
+  const matched = matchUnknownOpponents(matchRows(resolved, fixtures.candidates()), fixtures);
+  return findings.tryEach(matched, (row) => {
     if (row.match.isAmbiguous) {
       throw new Refusal('could be either game of a doubleheader. List both games, or give its id.');
     }
@@ -125,7 +139,7 @@ const applyRowsWithoutIds = (rows, context) => {
   });
 };
 
-/** Applies the rows of games sheets and feeds, and returns `{ origin, teams, fixtureId }` for each. */
+/** Applies the rows of games sheets and feeds, and returns each with its `teams` and `fixtureId`. */
 export const planGameRows = (rows, importContext) => {
   if (rows.length === 0) return [];
   const fixtures = createFixtureIndex(importContext);

@@ -9,6 +9,8 @@ import { fixtureIdOf, teamsOf } from './fixtures.js';
 export const resolveTeams = (values, sides, { draft, findTeams }) => {
   const references = [values.home, values.away];
   const published = sides.length > 0 ? teamsOf(sides, draft) : [];
+  // A record with no fixture id may have a counterpart that nothing joins it to.
+  const standsAlone = sides.length > 0 && !sides[0].fixtureId;
   const options = references.map((reference) =>
     prefer(reference ? findTeams(reference, values.league) : [], (team) =>
       published.includes(team),
@@ -17,6 +19,7 @@ export const resolveTeams = (values, sides, { draft, findTeams }) => {
   return ['home', 'away'].map((label, at) => {
     if (!references[at] && !published[at]) throw refuseMissing(label, 'game', values.id);
     if (!references[at]) return published[at];
+    if (standsAlone && references[at] === published[at].name) return published[at];
     const shares = (field) => (team) =>
       options[1 - at].some((rival) => rival !== team && rival[field] === team[field]);
     const likely = prefer(prefer(options[at], shares('sport')), shares('league'));
@@ -60,6 +63,11 @@ const resolveGates = (cell, slot, side, previous) => {
   return gates;
 };
 
+const statusWithoutCell = (side, date) => {
+  const isMadeUp = side?.status === 'postponed' && side.date !== date;
+  return !side || isMadeUp ? 'scheduled' : side.status;
+};
+
 /** What both sides of a game share, from a row and whatever `sides` are already published. */
 export const resolveSchedule = (values, teams, sides, context) => {
   checkTeams(teams, sides);
@@ -72,6 +80,6 @@ export const resolveSchedule = (values, teams, sides, context) => {
     date: slot.date,
     startUtc: slot.startUtc,
     gatesOpenUtc: resolveGates(values.gates, slot, side, previous),
-    status: values.status ?? side?.status ?? 'scheduled',
+    status: values.status ?? statusWithoutCell(side, slot.date),
   };
 };

@@ -1,8 +1,11 @@
-import { compareText, isGameCalledOff } from '@firstfans/contract';
+import { compareText, HOUR, isGameCalledOff } from '@firstfans/contract';
 import { groupBy, patch } from '../../collections.js';
 import { byStart } from '../matching.js';
 import { prefer } from '../names.js';
 import { carryAlong, keepClock, slotOf } from '../when.js';
+
+// The second game of a doubleheader often has no time, as it starts when the first has ended.
+const SECOND_GAME_FOLLOWS = 4 * HOUR;
 
 /** Gives a team's home games of a day, in the order they start. */
 export const indexHomeGames = (games) => {
@@ -16,7 +19,9 @@ export const indexHomeGames = (games) => {
 
 /** At a doubleheader the promotion's time picks the game; with no time it is the first. */
 const pickGame = (games, { startUtc }) => {
-  const distance = (game) => Math.abs(Date.parse(game.startUtc) - Date.parse(startUtc));
+  const startOf = (game) =>
+    game.startUtc ? Date.parse(game.startUtc) : Date.parse(games[0].startUtc) + SECOND_GAME_FOLLOWS;
+  const distance = (game) => Math.abs(startOf(game) - Date.parse(startUtc));
   const exact = prefer(games, (game) => distance(game) === 0);
   const playing = prefer(exact, (game) => !isGameCalledOff(game));
   return playing.reduce(
@@ -61,8 +66,11 @@ const moveWithGame = (promotion, { draft }) => {
 const followGame = (published, context) => {
   const { draft, homeGamesOf } = context;
   const moved = moveWithGame(published, context);
-  const isNewGame = ({ id }) => !draft.stored.games.has(id);
-  const hasNewChoice = moved.startUtc && homeGamesOf(moved).some(isNewGame);
+  const isNewChoice = ({ id, startUtc }) => {
+    const before = draft.stored.games.get(id);
+    return !before || (id !== moved.gameId && before.startUtc !== startUtc);
+  };
+  const hasNewChoice = moved.startUtc && homeGamesOf(moved).some(isNewChoice);
   const linked = hasNewChoice ? relink(moved, context) : linkToGame(moved, context);
   const game = draft.games.get(linked.gameId);
   if (published.gameId || !game || linked.startUtc === game.startUtc) return linked;

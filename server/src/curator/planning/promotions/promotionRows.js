@@ -47,7 +47,7 @@ const applyRow = (row, id, context) => {
   const { origin, feed, game } = row;
   const current = draft.promotions.get(id);
   const placing = resolvePlacing(row, current, context);
-  const applied = { origin, teamId: placing.teamId, id };
+  const applied = { values: row.values, teamId: placing.teamId, id };
   if (row.match?.isOutdated || isLeftBehind(placing, current, context)) {
     skipOutdated(context, origin, 'promotions', current);
     return applied;
@@ -108,7 +108,7 @@ const applyRowsWithoutIds = (rows, context) => {
   });
 };
 
-/** Applies the rows of promotions sheets and feeds, and returns `{ origin, teamId, id }` for each. */
+/** Applies the rows of promotions sheets and feeds, and returns `{ values, teamId, id }` for each. */
 export const planPromotionRows = (rows, importContext) => {
   const context = { ...importContext, merge: createRepeatMerger() };
   const [identified, unidentified] = splitById(rows);

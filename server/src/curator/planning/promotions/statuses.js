@@ -1,4 +1,5 @@
-import { areDifferentThings } from '../../titles/readTitle.js';
+import { areDifferentItems } from '../../titles/items.js';
+import { namesAnItem } from '../../titles/readTitle.js';
 import { TAGS, titleKey } from '../identities.js';
 
 /** Filling in what was missing replaces nothing, and nor does a change of case or punctuation. */
@@ -6,9 +7,10 @@ const isReplaced = (before, after = '') =>
   before !== undefined && before !== after && titleKey(before) !== titleKey(after);
 
 const hasNewItem = (before, after, draft) => {
-  if (before.item === before.title || !isReplaced(before.item, after.item)) return false;
+  if (!isReplaced(before.item, after.item)) return false;
+  if (before.item === before.title && !namesAnItem(before.title)) return false;
   const isTyped = draft.recall('promotions', after.id, TAGS.typedField).includes('item');
-  return isTyped || areDifferentThings(before.item, after.item);
+  return isTyped || areDifferentItems(before.item, after.item);
 };
 
 const hasMateriallyChanged = (before, after, draft) => {

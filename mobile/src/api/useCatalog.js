@@ -11,9 +11,9 @@ import { watchRule } from './watchRule';
 export const useCatalog = (rule, dependencies) => {
   const cache = useCatalogCache();
   const ticker = useTicker();
-  const latest = useRef();
+  const lastResultRef = useRef();
   const watched = useMemo(
-    () => watchRule({ cache, ticker, rule, latest }),
+    () => watchRule({ cache, ticker, rule, lastResultRef }),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- checked where the rule is written
     [cache, ticker, ...dependencies],
   );

@@ -1,60 +1,63 @@
 import { keepUnchanged } from './keepUnchanged';
 
 /**
- * Keeps a rule's result current as the catalog and the minute change, as a store that React can
- * subscribe to. `latest.current` carries the result over from the rule that this one replaces.
+ * Creates an external store for React that re-evaluates `rule` when the cache state or the minute
+ * changes. `lastResultRef` seeds it with the result of the watcher that it replaces.
  */
-export const watchRule = ({ cache, ticker, rule, latest }) => {
+export const watchRule = ({ cache, ticker, rule, lastResultRef }) => {
   let inputs;
-  let wanted;
-  let unreadableIn;
+  // Per watcher, because a replaced watcher can still write `lastResultRef` after a pending load.
+  let result = lastResultRef.current;
+  let pendingLoad;
+  let unreadableEdition;
 
-  const evaluate = (minute) => {
-    wanted = undefined;
+  const evaluateRule = (minute) => {
+    pendingLoad = undefined;
     const edition = cache.shownEdition();
     if (!cache.getState().isOpen) return { status: 'reading' };
     if (!edition) return { status: 'absent' };
     const { value, missing } = edition.attempt((catalog) => rule(catalog, minute));
     if (!missing) return { status: 'ready', value };
-    wanted = { edition, missing };
-    if (unreadableIn === edition) return { status: 'absent' };
-    // Reading a piece takes a frame or two, which is too short for a skeleton.
-    return latest.current?.status === 'ready' ? latest.current : { status: 'reading' };
+    pendingLoad = { edition, missing };
+    if (unreadableEdition === edition) return { status: 'absent' };
+    // A load takes one or two frames, so the previous result is rendered instead of a skeleton.
+    return result?.status === 'ready' ? result : { status: 'reading' };
   };
 
   const getResult = () => {
     const state = cache.getState();
     const minute = ticker.minute();
     if (inputs?.state !== state || inputs.minute !== minute) {
-      latest.current = keepUnchanged(latest.current, evaluate(minute));
+      result = keepUnchanged(result, evaluateRule(minute));
+      lastResultRef.current = result;
       inputs = { state, minute };
     }
-    return latest.current;
+    return result;
   };
 
   const subscribe = (listener) => {
-    let isWatching = true;
-    const settle = async () => {
+    let isSubscribed = true;
+    const updateResult = async () => {
       try {
         getResult();
       } catch {
-        // React asks again, and hands what the rule throws to the screen's error boundary.
+        // React calls `getResult` again and passes the error to the screen's error boundary.
       }
       listener();
-      if (!wanted) return;
-      const { edition, missing } = wanted;
+      if (!pendingLoad) return;
+      const { edition, missing } = pendingLoad;
       const isLoaded = await cache.loadPieces(edition, missing);
-      if (!isWatching) return;
+      if (!isSubscribed) return;
       inputs = undefined;
-      unreadableIn = isLoaded ? undefined : edition;
-      if (isLoaded) settle();
+      unreadableEdition = isLoaded ? undefined : edition;
+      if (isLoaded) updateResult();
       else listener();
     };
-    const stops = [cache.subscribe(settle), ticker.subscribe(settle)];
-    settle();
+    const unsubscribers = [cache.subscribe(updateResult), ticker.subscribe(updateResult)];
+    updateResult();
     return () => {
-      isWatching = false;
-      stops.forEach((stop) => stop());
+      isSubscribed = false;
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
     };
   };
 

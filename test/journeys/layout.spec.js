@@ -29,16 +29,10 @@ test.describe('every screen reflows at 200% text', () => {
 
 test('the layout check notices cut-off text and small controls', async ({ fan, page }) => {
   await fan.launch('promo/gone');
-  await fan
-    .button('Go to Home')
-    .evaluate(({ style }) =>
-      Object.assign(style, {
-        minHeight: 0,
-        height: '20px',
-        overflow: 'hidden',
-        alignItems: 'start',
-      }),
-    );
+  const button = fan.button('Go to Home');
+  await button.evaluate(({ style }) => {
+    style.cssText += 'min-height: 0; height: 20px; overflow: hidden; align-items: start';
+  });
   expect(await page.evaluate(findLayoutFaults)).toEqual([
     'cut off: Go to Home',
     'too small: Go to Home',

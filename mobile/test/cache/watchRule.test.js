@@ -10,16 +10,17 @@ const createWatcherOptions = async () => ({
   lastResultRef: {},
 });
 
-const waitUntilReady = (watcher) =>
+const waitForValue = (watcher, expectedValue) =>
   new Promise((resolve) => {
     watcher.subscribe(() => {
-      if (watcher.getResult().status === 'ready') resolve();
+      if (watcher.getResult().value === expectedValue) resolve();
     });
   });
 
 test("a replaced watcher's pending load does not overwrite the new watcher's result", async () => {
   const options = await createWatcherOptions();
-  const pendingLoad = waitUntilReady(watchRule({ ...options, rule: titleOf('bobblehead') }));
+  const replacedWatcher = watchRule({ ...options, rule: titleOf('bobblehead') });
+  const pendingLoad = waitForValue(replacedWatcher, 'Mascot Bobblehead Night');
   const newWatcher = watchRule({ ...options, rule: getTeamName });
   newWatcher.getResult();
 

@@ -6,6 +6,7 @@ import Toasts from '../components/Toasts';
 import { onboardingFinished, selectIsOnboarded } from '../features/onboarding/profileSlice';
 import OnboardingScreen from '../features/onboarding/screens/OnboardingScreen';
 import UndoRemovals from '../features/teams/components/UndoRemovals';
+import DeferredTeamIdsProvider from '../features/teams/DeferredTeamIdsProvider';
 import { TAB_BAR_HEIGHT } from '../theme/layout';
 import SavingNotices from './SavingNotices';
 import TabNavigator from './TabNavigator';
@@ -31,7 +32,13 @@ const RootNavigator = ({ inbox, save }) => {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <View style={styles.fill}>
-        {isOnboarded ? <TabNavigator inbox={inbox} /> : <OnboardingScreen />}
+        {isOnboarded ? (
+          <DeferredTeamIdsProvider>
+            <TabNavigator inbox={inbox} />
+          </DeferredTeamIdsProvider>
+        ) : (
+          <OnboardingScreen />
+        )}
         <AppToasts />
       </View>
       <UndoRemovals />

@@ -1,4 +1,5 @@
 import { foldText } from '@firstfans/contract';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 
 /** Joins the parts that are present with a middle dot. */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
@@ -10,11 +11,14 @@ export const countText = (count, noun) => `${count} ${noun}${count === 1 ? '' : 
 
 export const lines = (...parts) => parts.filter(Boolean).join('\n');
 
-/** A test for whether every word of the query begins some word of the given texts. */
-export const wordMatcher = (query) => {
-  const words = foldText(query).split(' ');
+// Every keystroke searches the same catalog texts, and Unicode normalization is slow.
+const foldCatalogText = weakMapMemoize(foldText);
+
+/** Returns a predicate: is every word of `query` a prefix of some word in `texts`? */
+export const createWordMatcher = (query) => {
+  const queryWords = foldText(query).split(' ');
   return (texts) => {
-    const haystack = ` ${foldText(texts.join(' '))}`;
-    return words.every((word) => haystack.includes(` ${word}`));
+    const foldedText = ` ${foldCatalogText(texts.join(' '))}`;
+    return queryWords.every((word) => foldedText.includes(` ${word}`));
   };
 };

@@ -1,12 +1,12 @@
 import { useSelector } from 'react-redux';
 import { useCatalog } from '../../api/useCatalog';
-import { selectFollowedTeamIds } from '../teams/followsSlice';
+import { useDeferredTeamIds } from '../teams/DeferredTeamIdsProvider';
 import { selectChoice, selectTouchedKeys } from './gameDaySlice';
 import { pickGame, tripTo } from './gameRules';
 
 /** A useCatalog result: what pickGame gives, with the `trip` to its game. */
 export const useGameDay = () => {
-  const teamIds = useSelector(selectFollowedTeamIds);
+  const teamIds = useDeferredTeamIds();
   const choice = useSelector(selectChoice);
   const touchedKeys = useSelector(selectTouchedKeys);
   return useCatalog(

@@ -1,13 +1,12 @@
-import { useSelector } from 'react-redux';
 import { useCatalog } from '../../api/useCatalog';
 import { nextPromo, weekPromos } from '../promotions/promoRules';
 import { sponsoredFor } from '../sponsored/sponsoredRules';
-import { selectFollowedTeamIds } from '../teams/followsSlice';
+import { useDeferredTeamIds } from '../teams/DeferredTeamIdsProvider';
 import { bestThisWeek } from './homeRules';
 
 /** A useCatalog result with all that Home shows, and no value for a fan who follows no team. */
 export const useHome = () => {
-  const teamIds = useSelector(selectFollowedTeamIds);
+  const teamIds = useDeferredTeamIds();
   return useCatalog(
     (catalog, now) =>
       teamIds.some(catalog.team)

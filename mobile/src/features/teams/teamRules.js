@@ -1,4 +1,4 @@
-import { wordMatcher } from '../../utils/text';
+import { createWordMatcher } from '../../utils/text';
 
 const searchTexts = (team) => [
   team.name,
@@ -11,6 +11,6 @@ const searchTexts = (team) => [
 export const findTeams = (teams, { sport, query = '' }) => {
   const ofSport = sport ? teams.filter((team) => team.sport === sport) : teams;
   if (query.trim() === '') return ofSport;
-  const matches = wordMatcher(query);
+  const matches = createWordMatcher(query);
   return ofSport.filter((team) => matches(searchTexts(team)));
 };

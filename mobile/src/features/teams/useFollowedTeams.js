@@ -1,11 +1,10 @@
-import { useSelector } from 'react-redux';
 import { useCatalog } from '../../api/useCatalog';
 import { nextPromoOfTeam } from '../promotions/promoRules';
-import { selectFollowedTeamIds } from './followsSlice';
+import { useDeferredTeamIds } from './DeferredTeamIdsProvider';
 
 /** A useCatalog result: `{ id, team, promo }` for each followed team, with its next promo. */
 export const useFollowedTeams = () => {
-  const teamIds = useSelector(selectFollowedTeamIds);
+  const teamIds = useDeferredTeamIds();
   return useCatalog(
     (catalog, now) =>
       teamIds

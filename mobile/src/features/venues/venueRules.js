@@ -1,5 +1,5 @@
 import { nearestFirst } from '../../utils/distance';
-import { wordMatcher } from '../../utils/text';
+import { createWordMatcher } from '../../utils/text';
 
 // 9 before 104, and 104 before 104A.
 const { compare: compareNaturally } = new Intl.Collator('en-US', { numeric: true });
@@ -14,7 +14,7 @@ export const standsOf = (venue) =>
 
 export const findStands = (stands, query) => {
   // So that "tacos" finds the Taco Stand.
-  const matches = wordMatcher(query.replace(/(\w{3}?)(ies|es|s)\b/gi, '$1'));
+  const matches = createWordMatcher(query.replace(/(\w{3}?)(ies|es|s)\b/gi, '$1'));
   return stands.filter(({ name, section, offerings }) => matches([name, section, ...offerings]));
 };
 

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import DeferredMount from '../../../components/DeferredMount';
 import Page from '../../../components/layout/Page';
 import { PaneProvider, usePane } from '../../../components/layout/Pane';
 import { useLayout } from '../../../components/layout/useLayout';
@@ -28,7 +29,7 @@ const Trip = ({ trip, notice }) => {
             {notice}
             {isShort ? ticketAndActions.reverse() : ticketAndActions}
             <Checklist trip={trip} />
-            {!hasTwoPanes && guide}
+            {!hasTwoPanes && <DeferredMount>{guide}</DeferredMount>}
           </Page>
         </View>
         {hasTwoPanes && (

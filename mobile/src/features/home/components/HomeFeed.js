@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import Button from '../../../components/Button';
 import Chip from '../../../components/Chip';
+import DeferredMount from '../../../components/DeferredMount';
 import EmptyState from '../../../components/EmptyState';
 import PageList from '../../../components/layout/PageList';
 import { useOpen, useSelectedId } from '../../../components/layout/Pane';
@@ -64,10 +65,12 @@ const HomeFeed = ({ next, week, best, sponsored }) => {
       {rows.length < promos.length && (
         <Button title={`Show all ${promos.length}`} onPress={() => setShowsAll(true)} />
       )}
-      {best.length > 0 && <BestThisWeek promos={best} selectedId={selectedId} />}
-      {sponsored.map((card) => (
-        <SponsoredCard key={card.id} card={card} />
-      ))}
+      <DeferredMount>
+        {best.length > 0 && <BestThisWeek promos={best} selectedId={selectedId} />}
+        {sponsored.map((card) => (
+          <SponsoredCard key={card.id} card={card} />
+        ))}
+      </DeferredMount>
     </>
   );
 

@@ -1,12 +1,11 @@
-import { useSelector } from 'react-redux';
 import { useCatalog } from '../../../api/useCatalog';
 import { nextPromo } from '../../promotions/promoRules';
 import PromotionScreen from '../../promotions/screens/PromotionScreen';
-import { selectFollowedTeamIds } from '../../teams/followsSlice';
+import { useDeferredTeamIds } from '../../teams/DeferredTeamIdsProvider';
 import MyTeamsDetail from '../../teams/screens/MyTeamsDetail';
 
 const HomeDetail = () => {
-  const teamIds = useSelector(selectFollowedTeamIds);
+  const teamIds = useDeferredTeamIds();
   const { value: id } = useCatalog(
     (catalog, now) => nextPromo(catalog, teamIds, now)?.id,
     [teamIds],

@@ -2,6 +2,7 @@ import { hasPromoDayPassed } from '@firstfans/contract';
 import { useCatalog } from '../../../api/useCatalog';
 import AppText from '../../../components/AppText';
 import CatalogGate from '../../../components/CatalogGate';
+import DeferredMount from '../../../components/DeferredMount';
 import Page from '../../../components/layout/Page';
 import { useOpen } from '../../../components/layout/Pane';
 import Screen from '../../../components/layout/Screen';
@@ -62,7 +63,9 @@ const PromotionScreen = ({ id }) => {
             <PromoActions promo={promo} />
             <PromoFacts promo={promo} />
             <Note text={CHECK_WITH_TEAM} />
-            <GamePlan promo={promo} venue={venue} />
+            <DeferredMount>
+              <GamePlan promo={promo} venue={venue} />
+            </DeferredMount>
           </Page>
         )}
       </CatalogGate>

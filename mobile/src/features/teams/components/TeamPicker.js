@@ -34,7 +34,8 @@ const TeamPicker = () => {
       <CatalogGate result={result} skeleton={ROWS}>
         {(teams) => (
           <PageList
-            key={sport}
+            // A remount resets the scroll offset and renders only the initial rows.
+            key={`${sport}/${query}`}
             sections={[{ key: 'teams', data: teams, renderRow }]}
             empty={
               <EmptyState

@@ -32,12 +32,11 @@ const tilesFor = ({ phase, daysAway, toStart }) => {
 };
 
 const PhaseBar = ({ countdown }) => {
-  const isOpen = countdown.phase === 'gatesOpen';
-  const color = isOpen ? 'onGold' : 'gold';
+  const areGatesOpen = countdown.phase === 'gatesOpen';
   return (
-    <View style={[styles.bar, isOpen && styles.open]}>
-      <Icon name={isOpen ? 'door-open' : 'calendar-star'} size={18} color={color} />
-      <AppText variant="strong" color={color} style={styles.barText}>
+    <View style={[styles.bar, areGatesOpen && styles.gatesOpenBar]}>
+      <Icon name={areGatesOpen ? 'door-open' : 'calendar-star'} size={18} color="gold" />
+      <AppText variant="strong" color="gold" style={styles.barText}>
         {phaseText(countdown)}
       </AppText>
     </View>
@@ -99,7 +98,8 @@ const styles = StyleSheet.create({
     borderRadius: Radius.control,
     backgroundColor: Colors.shade,
   },
-  open: { backgroundColor: Colors.gold },
+  // A gold fill would make the bar look like a primary button.
+  gatesOpenBar: { backgroundColor: Colors.scrim },
   barText: { flexShrink: 1 },
 });
 

@@ -8,12 +8,12 @@ const GAME_LENGTH = 4 * HOUR;
 export const isGameCalledOff = (game) =>
   game?.status === 'postponed' || game?.status === 'cancelled';
 
-export const gameEndsAt = (game) =>
+const getGameEndTime = (game) =>
   game.startAt === undefined
     ? endOfVenueDay(game.date, game.venue.timezone)
     : game.startAt + GAME_LENGTH;
 
-export const hasGamePassed = (game, now) => game.status === 'final' || now >= gameEndsAt(game);
+export const hasGamePassed = (game, now) => game.status === 'final' || now >= getGameEndTime(game);
 
 /** Neither cancelled itself nor tied to a game that is off. */
 export const isPromoOn = (promo) => promo.status !== 'cancelled' && !isGameCalledOff(promo.game);

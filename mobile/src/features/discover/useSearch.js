@@ -55,6 +55,7 @@ export const useSearch = (typed) => {
   });
   const result = useCatalog((catalog) => reply && readReply(catalog, reply), [reply]);
   return {
+    query,
     result,
     isError,
     isCurrent: query === typed.trim() && !isPlaceholderData,

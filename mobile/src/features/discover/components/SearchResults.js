@@ -9,7 +9,7 @@ import SearchGroups from './SearchGroups';
 const SKELETON = ['heading', ...ROWS];
 
 const SearchResults = ({ typed }) => {
-  const { result, isError, isCurrent, retry } = useSearch(typed);
+  const { query, result, isError, isCurrent, retry } = useSearch(typed);
   const searching = <Skeleton parts={SKELETON} />;
 
   if (isError) {
@@ -38,7 +38,7 @@ const SearchResults = ({ typed }) => {
     <CatalogGate result={result} skeleton={SKELETON}>
       {(found) =>
         found ? (
-          <SearchGroups found={found} empty={isCurrent ? nothingFound : searching} />
+          <SearchGroups key={query} found={found} empty={isCurrent ? nothingFound : searching} />
         ) : (
           searching
         )

@@ -1,13 +1,12 @@
-import { useSelector } from 'react-redux';
 import { useCatalog } from '../../api/useCatalog';
 import { useDeviceZone } from '../../services/ClockProvider';
-import { selectFollowedTeamIds } from '../teams/followsSlice';
+import { useDeferredTeamIds } from '../teams/DeferredTeamIdsProvider';
 import { planWidgets } from './planWidgets';
 import { NOTICES } from './widgetCards';
 
 /** What the widgets show right now, or undefined while that is being read. */
 export const useWidgetEntry = () => {
-  const teamIds = useSelector(selectFollowedTeamIds);
+  const teamIds = useDeferredTeamIds();
   const deviceZone = useDeviceZone();
   const { status, value } = useCatalog(
     (catalog, now) =>

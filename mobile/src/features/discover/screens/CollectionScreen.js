@@ -1,6 +1,5 @@
 import { CATEGORIES } from '@firstfans/contract';
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
 import { useCatalog } from '../../../api/useCatalog';
 import CatalogGate from '../../../components/CatalogGate';
 import Chip from '../../../components/Chip';
@@ -13,7 +12,7 @@ import { ROWS } from '../../../components/Skeleton';
 import SportChips from '../../../components/SportChips';
 import { promoDaySections } from '../../promotions/components/promoDaySections';
 import { CATEGORY_LOOKS } from '../../promotions/promoText';
-import { selectFollowedTeamIds } from '../../teams/followsSlice';
+import { useDeferredTeamIds } from '../../teams/DeferredTeamIdsProvider';
 import { collectionPromos } from '../collectionRules';
 import { FIRST_COLLECTION } from '../components/CollectionTiles';
 
@@ -50,7 +49,7 @@ const CollectionList = ({ category, sport, teamIds }) => {
 
 const CollectionScreen = ({ id }) => {
   const category = CATEGORIES.includes(id) ? id : FIRST_COLLECTION;
-  const followedIds = useSelector(selectFollowedTeamIds);
+  const followedIds = useDeferredTeamIds();
   const [sport, setSport] = useState(null);
   const [isMineOnly, setMineOnly] = useState(false);
 
